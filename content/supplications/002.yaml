@@ -16,7 +16,7 @@ source:
 phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
-      - إِنِّي: certes, moi
+      - إِنِّي: certes, je
       - أَسْأَلُكَ: je Te demande
       - الْهُدَى: la guidée
       - وَالتُّقَى،: et la piété

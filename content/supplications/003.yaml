@@ -8,7 +8,7 @@ source:
   book_number: 1469
   narrator:
     ar: طارق بن أشيم
-    fr: Tariq ibn Achyam
+    fr: Tariq ibn Ashyam
   collections:
     muslim: 2697
   grade: sahih

@@ -17,7 +17,7 @@ source:
 phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
-      - إِنِّي: certes, moi
+      - إِنِّي: certes, je
       - أَعُوذُ: je cherche refuge
       - بِكَ: auprès de Toi
       - مِنَ: contre

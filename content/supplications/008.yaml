@@ -17,7 +17,7 @@ source:
 phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
-      - إِنِّي: certes, moi
+      - إِنِّي: certes, je
       - ظَلَمْتُ: j’ai fait du tort
       - نَفْسِي: à moi-même
       - ظُلْمًا: un tort

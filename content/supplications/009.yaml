@@ -8,7 +8,7 @@ source:
   book_number: 1476
   narrator:
     ar: أبو موسى الأشعري
-    fr: Abu Musa al-Achari
+    fr: Abu Musa al-Ashari
   collections:
     bukhari: 6398
     muslim: 2719

@@ -16,7 +16,7 @@ source:
 phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
-      - إِنِّي: certes, moi
+      - إِنِّي: certes, je
       - أَعُوذُ: je cherche refuge
       - بِكَ: auprès de Toi
     fr: Ô Allah, je cherche refuge auprès de Toi
