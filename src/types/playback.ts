@@ -8,15 +8,19 @@ export type PlaybackQueue = { listId: string | null; supplicationIds: readonly n
 /** Repeat and auto-next apply to "queue" only. "single" plays one recitation, "range" one phrase. */
 export type PlaybackMode = "queue" | "single" | "range";
 
+/** The interval of a track that may be played. */
+export type PlaybackRange = { startMs: number; endMs: number };
+
 export type ExplanationStatus = "idle" | "loading" | "ready" | "offline" | "error";
 
 export type PlaybackState = {
   queue: PlaybackQueue;
   /** The supplication on the Reader's visible page. Always in `queue`. */
   visibleId: number;
-  /** Null when nothing has been started or playback has ended. */
+  /** Null when nothing has been started or playback has ended. May be outside `queue`. */
   track: Track | null;
   playbackMode: PlaybackMode;
+  /** Also true while a track that will play is loading or buffering. */
   isPlaying: boolean;
   positionMs: number;
   /** 0 while `track` is null or an explanation's duration is unknown. */
