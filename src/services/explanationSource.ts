@@ -18,20 +18,23 @@ export function createExplanationSource({ player, netInfo }: Options): Explanati
       return type === "unknown" || isConnected;
     },
 
-    load(url: string): Promise<void> {
-      return new Promise((resolve, reject) => {
-        player.pause();
-        player.replace({ uri: url });
-        const subscription = player.addListener("playbackStatusUpdate", (status) => {
-          if (status.error) {
-            subscription.remove();
-            reject(new Error(`Failed to load url ${url}: ${status.error}`));
-          } else if (status.isLoaded && isStatusAt(status, 0)) {
-            subscription.remove();
-            resolve();
-          }
-        });
-      });
-    },
+    load: (url) => loadStream(player, url),
   };
+}
+
+/** Replaces the source of `player`, paused. Resolves once `url` is ready to play. */
+export function loadStream(player: Player, url: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    player.pause();
+    player.replace({ uri: url });
+    const subscription = player.addListener("playbackStatusUpdate", (status) => {
+      if (status.error) {
+        subscription.remove();
+        reject(new Error(`Failed to load url ${url}: ${status.error}`));
+      } else if (status.isLoaded && isStatusAt(status, 0)) {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
 }
