@@ -1,0 +1,29 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "@/src/App";
+
+import { AppViewport } from "./components/AppViewport";
+import { PreviewShell } from "./components/PreviewShell";
+import { createPreviewDependencies } from "./createPreviewDependencies";
+
+const searchParams = new URLSearchParams(location.search);
+const wideWindowQuery = matchMedia("(min-width: 860px)");
+const isFrameAllowed = searchParams.get("frame") !== "off";
+
+async function startApp(): Promise<void> {
+  const { dependencies, previewApi } = await createPreviewDependencies();
+  window.jawamiPreview = previewApi;
+  registerRootComponent(() => (
+    <AppViewport hasPhoneInsets={searchParams.get("insets") === "phone"}>
+      <App dependencies={dependencies} />
+    </AppViewport>
+  ));
+}
+
+if (isFrameAllowed) wideWindowQuery.addEventListener("change", () => location.reload());
+
+if (isFrameAllowed && wideWindowQuery.matches) {
+  registerRootComponent(PreviewShell);
+} else {
+  void startApp();
+}
