@@ -13,19 +13,26 @@ export type SearchIndex = readonly SearchEntry[];
 type Matcher = (entry: SearchEntry) => boolean;
 
 const TERM_SEPARATORS = /[\s.,;:!?«»“”"()،؛؟]+/;
-const WITHOUT_LETTERS = /^['\-\u2010-\u2015]*$/;
+const ONLY_APOSTROPHES_OR_HYPHENS = /^['\-\u2010-\u2015]*$/;
 const ARABIC_LETTER = /[\u0621-\u06D5]/;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const NUMBER_SIGN = /(?:#|\bn[°o]|رقم)\s*(?=\d)/g;
+/** The second alif of إلاه and اللاهم, which standard spelling omits. */
+const WRITTEN_DAGGER_ALIF = /^(و?ا?لل?)ا(?=هم?$)/;
+/** The last alif of الهدا, which may stand for ى. */
+const FINAL_ALIF = /^(.{3,})ا$/;
 /** The "l" of "lorgueil", typed without its apostrophe. */
 const FRENCH_ELISION = /^(?:[cdjlmnst]|qu)(?=[aeiouyh])/;
+const FRENCH_PLURAL = /^(.{4,})[sx]$/;
 /** The "i" of "irhamni", which is silent in "wa-rḥamnī". */
 const CONNECTING_VOWEL = /^[iu](?=[^aiu]{2})/;
 /** A case ending or ta marbuta after a stem of four letters or more. A pause changes both. */
-const WORD_ENDING = /^(.{4,}?)(?:t?[aiu]n?|h)$/;
+const WORD_ENDING = /^(.{4,}?)(?:(?<=a)t(?:[aiu]n?)?|[aiu]n?|h)$/;
+/** The last vowel of "anta", which a pause drops. So short a stem must end a word to match. */
+const SHORT_WORD_ENDING = /^(.{3})[aiu]$/;
 // Shorter terms would match unrelated text across word boundaries.
 const MIN_LOOSE_ARABIC_LENGTH = 3;
-const MIN_JOINED_TRANSCRIPTION_LENGTH = 5;
+const MIN_JOINED_TRANSCRIPTION_LENGTH = 6;
 
 function splitQuery(normalizedQuery: string): string[] {
   return (
@@ -34,7 +41,7 @@ function splitQuery(normalizedQuery: string): string[] {
       .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
       .replace(NUMBER_SIGN, "")
       .split(TERM_SEPARATORS)
-      .filter((term) => !WITHOUT_LETTERS.test(term))
+      .filter((term) => !ONLY_APOSTROPHES_OR_HYPHENS.test(term))
   );
 }
 
@@ -44,9 +51,10 @@ function isEntryNumber(term: string, { supplication }: SearchEntry): boolean {
 
 /** Falls back to the loose spelling only if no entry of `index` has the closer one. */
 function createArabicMatcher(index: SearchIndex, term: string): Matcher {
-  const letters = foldArabic(term);
-  // The long a of إله and الله is not written, but people type it.
-  const spellings = [letters, letters.replace("لاه", "له")].filter((spelling) => spelling !== "");
+  const letters = foldArabic(term).replace(WRITTEN_DAGGER_ALIF, "$1");
+  const spellings = [letters, letters.replace(FINAL_ALIF, "$1ي")].filter(
+    (spelling) => spelling !== "",
+  );
   const matchesSpelling: Matcher = (entry) =>
     spellings.some((spelling) => entry.getField("arabic").includes(spelling));
 
@@ -60,7 +68,7 @@ function createArabicMatcher(index: SearchIndex, term: string): Matcher {
 function createFrenchMatcher(term: string): Matcher {
   const spellingsByWord = foldFrench(term)
     .split(" ")
-    .map((word) => [word, word.replace(FRENCH_ELISION, " $& ")]);
+    .map((word) => [word.replace(FRENCH_PLURAL, "$1"), word.replace(FRENCH_ELISION, " $& ")]);
   return (entry) =>
     spellingsByWord.every((spellings) =>
       spellings.some((spelling) => entry.getField("french").includes(spelling)),
@@ -71,9 +79,11 @@ function createTranscriptionMatcher(term: string): Matcher {
   // "al-nar" spells an article that the transcription assimilates: "an-nār".
   const sounds = foldTranscription(term.replace(/^[ae]l-(?=[a-z])/, ""));
   const stem = sounds.replace(CONNECTING_VOWEL, "").replace(WORD_ENDING, "$1");
+  const pausalForm = sounds.replace(SHORT_WORD_ENDING, "$1 ");
   const canSpanWords = sounds.length >= MIN_JOINED_TRANSCRIPTION_LENGTH;
   return (entry) =>
     entry.getField("transcription").includes(stem) ||
+    entry.getField("transcription").includes(pausalForm) ||
     (canSpanWords && entry.getField("joinedTranscription").includes(stem));
 }
 

@@ -7,12 +7,14 @@ import {
 import type { Catalog, Supplication } from "@/src/types/catalog";
 
 /** The article in "fi d-dunyā", with the space before it. */
-const DETACHED_ARTICLE = / (\S{1,2})-/g;
+const DETACHED_ARTICLE = / ([^\saiu]{1,2})-/g;
 
 function listTranscriptionForms({ transliteration, phrases }: Supplication): string {
   const isolatedForms = phrases.flatMap(({ words }) => words.map((word) => word.transliteration));
   // People attach the article to the preceding word, as it is pronounced: "fid dunya".
-  return `${transliteration.replace(DETACHED_ARTICLE, "$1 ")} ${isolatedForms.join(" ")}`;
+  const phraseForms = transliteration.replace(DETACHED_ARTICLE, "$1 ");
+  // Every word is followed by a space, the last one too.
+  return `${phraseForms} ${isolatedForms.join(" ")} `;
 }
 
 const FIELD_BUILDERS = {
@@ -22,7 +24,7 @@ const FIELD_BUILDERS = {
   french: ({ title_fr, translation_fr }) => ` ${foldFrench(`${title_fr} ${translation_fr}`)} `,
   transcription: (supplication) => foldTranscription(listTranscriptionForms(supplication)),
   joinedTranscription: ({ transliteration }) =>
-    foldTranscription(transliteration.replace(/\s/g, "")),
+    foldTranscription(transliteration.replace(/[\s,.]/g, "")),
 } satisfies Record<string, (supplication: Supplication) => string>;
 
 type SearchField = keyof typeof FIELD_BUILDERS;

@@ -38,12 +38,12 @@ export function foldArabicLoosely(text: string): string {
     .replace(/ظ/g, "ض");
 }
 
-/** Returns the unaccented words of `text`, separated by single spaces. Symbols stay. */
+/** Returns `text` without accents and with spaces for punctuation. Other symbols stay. */
 export function foldFrench(text: string): string {
   return normalizeText(text)
     .replace(/œ/g, "oe")
     .replace(/æ/g, "ae")
-    .replace(/[\s'\-\u2010-\u2015.,;:!?«»“”"()]+/g, " ")
+    .replace(/['\-\u2010-\u2015.,;:!?«»“”"()]/g, " ")
     .trim();
 }
 
