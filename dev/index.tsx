@@ -7,7 +7,7 @@ import { PreviewShell } from "./components/PreviewShell";
 import { createPreviewDependencies } from "./createPreviewDependencies";
 
 const searchParams = new URLSearchParams(location.search);
-const wideWindowQuery = matchMedia("(min-width: 860px)");
+const wideWindowQuery = matchMedia("(min-width: 880px)");
 const isFrameAllowed = searchParams.get("frame") !== "off";
 
 async function startApp(): Promise<void> {

@@ -32,8 +32,8 @@ export function ControlPanel({ getPreviewApi }: Props): ReactElement {
   return (
     <div className="controls">
       <header>
-        <h1>Jawami</h1>
-        <p>Browser preview. Drag or use the arrow keys to turn pages.</p>
+        <h1>Jawami preview</h1>
+        <p>Drag or use the arrow keys to turn pages.</p>
       </header>
       <Section title="Date">
         <p>

@@ -88,7 +88,7 @@ body {
   --border: #d6cebb;
   display: flex;
   flex: 1;
-  gap: 56px;
+  gap: 44px;
   align-items: center;
   justify-content: center;
   background: radial-gradient(circle at 35% 40%, #efeadd, #d9d3c5);
@@ -131,7 +131,7 @@ body {
   display: grid;
   gap: 10px;
   box-sizing: border-box;
-  width: 360px;
+  width: 392px;
   max-height: 100%;
   padding: 16px 4px;
   overflow-y: auto;
