@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { PLAYBACK_RATES } from "@/src/domain/playbackRules";
 
@@ -11,15 +11,30 @@ import {
 } from "./setUpPlayback";
 
 const PARAMETERS = { seed: 20_260_101, numRuns: 300 };
-const TEST_TIMEOUT_MS = 60_000;
+
+jest.setTimeout(60_000);
 
 const id = fc.integer({ min: 1, max: 4 });
 const phraseIndex = fc.integer({ min: 0, max: 2 });
 const list = fc.uniqueArray(id).map((ids) => createList(...ids));
 const offsetMs = fc.integer({ min: -EXPLANATION_MS, max: 2 * EXPLANATION_MS });
+const settings = fc.record({
+  repeat: fc.constantFrom("off", "one", "all"),
+  auto_next: fc.boolean(),
+  playback_rate: fc.constantFrom(...PLAYBACK_RATES),
+});
 const createCall = (target, method, ...args) =>
   fc.record({ target: fc.constant(target), method: fc.constant(method), args: fc.tuple(...args) });
 
+const playerEvent = fc.oneof(
+  createCall("player", "advanceBy", fc.constantFrom(100, 700)),
+  createCall("player", "advanceWithTimersBy", fc.constant(150)),
+  createCall("player", "finishTrack", fc.constantFrom(1, 3)),
+  createCall("player", "pauseFromLockScreen"),
+  createCall("player", "stall"),
+  createCall("player", "recover"),
+  createCall("player", "fail"),
+);
 /** Calls that never start paused audio. */
 const passiveCall = fc.oneof(
   createCall("controller", "showPage", id),
@@ -30,13 +45,7 @@ const passiveCall = fc.oneof(
   createCall("controller", "skipBy", fc.constantFrom(-10_000, 10_000)),
   createCall("controller", "pause"),
   createCall("controller", "stopExcerpt"),
-  createCall("player", "advanceBy", fc.constantFrom(100, 700)),
-  createCall("player", "advanceWithTimersBy", fc.constant(150)),
-  createCall("player", "finishTrack", fc.constantFrom(1, 3)),
-  createCall("player", "pauseFromLockScreen"),
-  createCall("player", "stall"),
-  createCall("player", "recover"),
-  createCall("player", "fail"),
+  { arbitrary: playerEvent, weight: 7 },
   createCall("environment", "setAppState", fc.constantFrom("active", "background")),
   createCall(
     "environment",
@@ -44,15 +53,7 @@ const passiveCall = fc.oneof(
     fc.constantFrom("online", "offline", "hang", "httpError"),
   ),
   createCall("environment", "advanceTimers", fc.constant(15_000)),
-  createCall(
-    "settingsStore",
-    "updateSettings",
-    fc.record({
-      repeat: fc.constantFrom("off", "one", "all"),
-      auto_next: fc.boolean(),
-      playback_rate: fc.constantFrom(...PLAYBACK_RATES),
-    }),
-  ),
+  createCall("settingsStore", "updateSettings", settings),
 );
 const startCall = fc.oneof(
   createCall("controller", "playList", list),
@@ -96,90 +97,83 @@ function checkProperty(...args) {
   );
 }
 
-test(
-  "the position stays in the track and the visible page in the queue",
-  async () => {
-    await checkProperty(anySteps, async (steps) => {
-      const context = setUpPlayback();
-      const states = [];
-      context.controller.store.subscribe((state) => states.push(state));
+test("the position stays in the track and the visible page in the queue", async () => {
+  await checkProperty(settings, anySteps, async (initialSettings, steps) => {
+    const context = setUpPlayback(initialSettings);
+    const states = [];
+    context.controller.store.subscribe((state) => states.push(state));
 
-      await runSteps(context, steps);
+    await runSteps(context, steps);
 
-      const invalidStates = states.filter(({ queue, visibleId, track, positionMs, durationMs }) => {
-        const isDurationUnknown = track?.trackKind === "explanation" && durationMs === 0;
-        const isInTrack = positionMs >= 0 && (isDurationUnknown || positionMs <= durationMs);
-        return !isInTrack || !queue.supplicationIds.includes(visibleId);
-      });
-      expect(invalidStates).toEqual([]);
+    const invalidStates = states.filter(({ queue, visibleId, track, positionMs, durationMs }) => {
+      const isDurationUnknown = track?.trackKind === "explanation" && durationMs === 0;
+      const isInTrack = positionMs >= 0 && (isDurationUnknown || positionMs <= durationMs);
+      return !isInTrack || !queue.supplicationIds.includes(visibleId);
     });
-  },
-  TEST_TIMEOUT_MS,
-);
+    expect(invalidStates).toEqual([]);
+  });
+});
 
-test(
-  "nothing plays after a pause",
-  async () => {
-    await checkProperty(anySteps, createSteps(passiveCall), async (steps, passiveSteps) => {
-      const context = setUpPlayback();
-      const pauseStep = {
-        call: { target: "controller", method: "pause", args: [] },
-        isAwaited: false,
-      };
+test("nothing plays after a pause that races with a player event", async () => {
+  const stepsUntilPause = fc
+    .tuple(anySteps, startCall, playerEvent)
+    .map(([steps, start, event]) => [
+      ...steps,
+      { call: start, isAwaited: true },
+      { call: event, isAwaited: false },
+      { call: { target: "controller", method: "pause", args: [] }, isAwaited: false },
+    ]);
+  await checkProperty(
+    settings,
+    stepsUntilPause,
+    createSteps(passiveCall),
+    async (initialSettings, steps, passiveSteps) => {
+      const context = setUpPlayback(initialSettings);
       const playingFlags = [];
       const recordPlaying = () =>
         playingFlags.push(context.player.playing || context.getState().isPlaying);
 
-      await runSteps(context, [...steps, pauseStep, ...passiveSteps], recordPlaying);
+      await runSteps(context, [...steps, ...passiveSteps], recordPlaying);
       recordPlaying();
 
-      expect(playingFlags.slice(steps.length)).not.toContain(true);
-    });
-  },
-  TEST_TIMEOUT_MS,
-);
+      expect(playingFlags.slice(steps.length - 1)).not.toContain(true);
+    },
+  );
+});
 
-test(
-  "audible playback is always the track that the state shows",
-  async () => {
-    await checkProperty(anySteps, async (steps) => {
-      const context = setUpPlayback();
-      const { player, getState } = context;
+test("audible playback is always the track that the state shows", async () => {
+  await checkProperty(settings, anySteps, async (initialSettings, steps) => {
+    const context = setUpPlayback(initialSettings);
+    const { player, getState } = context;
 
-      await runSteps(context, steps);
-      await player.recover();
+    await runSteps(context, steps);
+    await player.recover();
 
-      const { track, isPlaying } = getState();
-      const expectedSource =
-        track?.trackKind === "explanation"
-          ? { uri: getExplanationUrl(track.supplicationId) }
-          : track?.supplicationId;
-      expect(player.playing ? player.source : null).toEqual(isPlaying ? expectedSource : null);
-    });
-  },
-  TEST_TIMEOUT_MS,
-);
+    const { track, isPlaying } = getState();
+    const expectedSource =
+      track?.trackKind === "explanation"
+        ? { uri: getExplanationUrl(track.supplicationId) }
+        : track?.supplicationId;
+    expect(player.playing ? player.source : null).toEqual(isPlaying ? expectedSource : null);
+  });
+});
 
-test(
-  "one ending advances exactly once",
-  async () => {
-    const ending = fc.oneof(
-      createCall("player", "finishTrack", fc.constantFrom(1, 3)),
-      createCall("controller", "seekTo", fc.constant(RECITATION_MS)),
-    );
-    await checkProperty(anySteps, id, ending, async (steps, startId, call) => {
-      const context = setUpPlayback();
-      const { controller, player, settingsStore, getState } = context;
-      await runSteps(context, steps);
-      settingsStore.updateSettings({ repeat: "all" });
-      controller.openInCatalog(startId);
-      controller.playRecitationFrom(startId, 1);
-      await player.flushEvents();
+test("one ending advances exactly once", async () => {
+  const ending = fc.oneof(
+    createCall("player", "finishTrack", fc.constantFrom(1, 3)),
+    createCall("controller", "seekTo", fc.constant(RECITATION_MS)),
+  );
+  await checkProperty(anySteps, id, ending, async (steps, startId, call) => {
+    const context = setUpPlayback();
+    const { controller, player, settingsStore, getState } = context;
+    await runSteps(context, steps);
+    settingsStore.updateSettings({ repeat: "all" });
+    controller.openInCatalog(startId);
+    controller.playRecitationFrom(startId, 1);
+    await player.flushEvents();
 
-      await runSteps(context, [{ call, isAwaited: true }]);
+    await runSteps(context, [{ call, isAwaited: true }]);
 
-      expect(getState()).toMatchObject({ track: { supplicationId: startId + 1 }, isPlaying: true });
-    });
-  },
-  TEST_TIMEOUT_MS,
-);
+    expect(getState()).toMatchObject({ track: { supplicationId: startId + 1 }, isPlaying: true });
+  });
+});
