@@ -8,6 +8,8 @@ const MAX_ENCODE_COUNT = 6;
 const SAMPLE_RATE_HZ = 22050;
 const INITIAL_PEAK_LIMIT = 0.79;
 const MAX_TRUE_PEAK_DBFS = -0.3;
+// At this bit rate the default coder, twoloop, adds spikes of up to 3 dB to speech.
+const CODEC_ARGS = ["-c:a", "aac", "-aac_coder", "fast", "-b:a", "48k"];
 
 type Measurement = { loudnessLufs: number; truePeakDbfs: number; durationMs: number };
 
@@ -51,7 +53,7 @@ export function encodeRecitation(wavFile: string, m4aFile: string, durationMs: n
       "apad",
     ];
     runFfmpeg(wavFile, [
-      ...["-af", filters.join(","), "-t", `${durationMs}ms`, "-c:a", "aac", "-b:a", "48k"],
+      ...["-af", filters.join(","), "-t", `${durationMs}ms`, ...CODEC_ARGS],
       ...["-movflags", "+faststart", "-map_metadata", "-1", "-bitexact", m4aFile],
     ]);
     const result = measureAudio(m4aFile);

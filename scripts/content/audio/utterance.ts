@@ -6,7 +6,7 @@ import { createWordSegments, type Segment } from "./segments";
 export const PAUSE_MS = 700;
 export const LEADING_SILENCE_MS = 300;
 
-export type UtteranceWord = { segments: Segment[]; timing: Timing };
+type UtteranceWord = { segments: Segment[]; timing: Timing };
 export type UtterancePhrase = { words: UtteranceWord[]; timing: Timing };
 
 /** Lays out phrases, each a list of its words' phonemes, on the synthetic recitation's timeline. */

@@ -1,6 +1,6 @@
 // The facts that a word's spelling does not show. All patterns match phonemes (see letters.ts).
 
-const PROCLITICS = "(?:(?:wa|fa|bi|li|ka|ta)-?)*";
+const PROCLITICS = "(?:(?:wa|fa|bi|li|ka|la|ta)-?)*";
 
 function createStemPattern(stem: string): RegExp {
   return new RegExp(`(?<=^${PROCLITICS}(?:.-)?)${stem}`);
@@ -24,7 +24,9 @@ export function applyIrregularStems(phonemes: string): string {
   return IRREGULAR_STEMS.reduce((result, rule) => result.replace(...rule), phonemes);
 }
 
-export const PROPER_NAME = createStemPattern("(?:muḥammad|ʾibrāhīm)");
+const PROPER_NAMES = ["muḥammad", "ʾibrāhīm"];
+
+export const PROPER_NAME = createStemPattern(`(?:${PROPER_NAMES.join("|")})`);
 
 /** The pronoun "I", whose final alif is pronounced only at a pause. */
 export const FIRST_PERSON_PRONOUN = createStemPattern("ʾanā$");
@@ -39,6 +41,7 @@ export const CONNECTING_I_BEFORE_U = /^(?:smu|bnu|mruʾ|bnū|mšū|mḍū|qḍū
 
 /** Stems before which an initial bi or li is a preposition. An unlisted stem gets no hyphen. */
 export const PREPOSITION_HOSTS = [
+  ...PROPER_NAMES,
   "ʾasmāʿ",
   "ʿilm",
   "ʿizzat",

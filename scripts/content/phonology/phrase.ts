@@ -1,7 +1,7 @@
 import { FINAL_ROOT_HA, FIRST_PERSON_PRONOUN } from "./lexicon";
 import type { ParsedWord } from "./word";
 
-export type Pronunciation = {
+type Pronunciation = {
   /** The phonemes as recited between the word's neighbors. */
   inPhrase: string;
   /** The phonemes without the neighbors' influence. A phrase's last word keeps its pausal form. */

@@ -12,9 +12,9 @@ export type ParsedWord = {
   hasTaMarbuta: boolean;
 };
 
-const PROCLITIC_SEQUENCE = /^(?:wa|fa)?(?:bi|li|ka)?$/;
+const PROCLITIC_SEQUENCE = /^(?:wa|fa)?(?:bi|li|ka|la|ta)?$/;
 const MAX_PROCLITIC_COUNT = 2;
-const CONJUNCTION_GLOSS = /^(?:et|ni|or|mais|alors qu|tandis qu)(?:e?\s|[’,]|$)/i;
+const CONJUNCTION_GLOSS = /^(?:(?:et|ni|mais)(?:[ ,]|$)|(?:alors|tandis) qu)/i;
 const PREPOSITION_BEFORE_HOST = new RegExp(
   `(?<=^(?:wa-|fa-)?)(?:bi|li)(?=${PREPOSITION_HOSTS.join("|")})`,
 );
@@ -22,11 +22,11 @@ const PREPOSITION_BEFORE_HOST = new RegExp(
 /** Whether the letters begin with two consonants, or with the article before a connecting alif. */
 function startsWithCluster([first, second]: Letter[]): boolean {
   if (!first || !second) return false;
-  if (first.mark === "" || first.hasShadda) return true;
-  return isBare(first, LAM) || (first.base === LAM && first.mark === "i" && isBare(second, ALIF));
+  if (!first.mark || first.hasShadda) return true;
+  return first.base === LAM && first.mark === "i" && isBare(second, ALIF);
 }
 
-/** Converts a word whose stem starts with a connecting alif, written or dropped after li. */
+/** Converts a word whose stem starts with a connecting alif, written or dropped after a lam. */
 function convertConnectedWord(letters: Letter[]): string | null {
   for (let index = 0; index <= MAX_PROCLITIC_COUNT; index += 1) {
     const proclitics = convertLetters(letters.slice(0, index));
@@ -35,10 +35,9 @@ function convertConnectedWord(letters: Letter[]): string | null {
     const hasAlif = isBare(letters[index], ALIF);
     const stem = letters.slice(hasAlif ? index + 1 : index);
     const startsWithLam = stem[0]?.base === LAM;
-    // Only the article follows ka: the alif of kāffah is a long vowel.
-    const canConnect = hasAlif
-      ? startsWithLam || !proclitics.endsWith("ka")
-      : startsWithLam && proclitics.endsWith("li");
+    // Before a geminate, the alif of kāffah, lāmmah and tāmmah is a long vowel.
+    const isLongVowel = /[klt]a$/.test(proclitics) && stem[0]?.hasShadda && !startsWithLam;
+    const canConnect = hasAlif ? !isLongVowel : startsWithLam && /l[ia]$/.test(proclitics);
     if (canConnect && startsWithCluster(stem)) {
       return proclitics.replace(/../g, "$&-") + convertConnectedLetters(stem);
     }

@@ -1,16 +1,17 @@
 import { z } from "zod";
 
 /** Invisible characters that editors and the clipboard add: zero-width and directional marks. */
-const INVISIBLE_CHARACTERS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
-const TATWEEL = "\u0640";
+const INVISIBLE_CHARACTERS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+/** Tatweel and the zero-width joiners, which change only the shape of a letter. */
+const SHAPING_CHARACTERS = /\u0640|\u200C|\u200D/g;
 
 function normalizeText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, "").normalize("NFC").replace(/\s+/g, " ").trim();
 }
 
-/** For the supplication's own words, in which a tatweel only stretches the line. */
+/** For the supplication's own words, which are compared letter by letter. */
 export function normalizeVowelledText(text: string): string {
-  return normalizeText(text.replaceAll(TATWEEL, ""));
+  return normalizeText(text.replace(SHAPING_CHARACTERS, ""));
 }
 
 function applyFrenchTypography(text: string): string {
