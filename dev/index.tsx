@@ -5,6 +5,7 @@ import { App } from "@/src/App";
 import { AppViewport } from "./components/AppViewport";
 import { PreviewShell } from "./components/PreviewShell";
 import { createPreviewDependencies } from "./createPreviewDependencies";
+import { alignLeftTextToStart } from "./standIns/previewTextAlignment";
 
 const searchParams = new URLSearchParams(location.search);
 const wideWindowQuery = matchMedia("(min-width: 880px)");
@@ -13,6 +14,7 @@ const isFrameAllowed = searchParams.get("frame") !== "off";
 async function startApp(): Promise<void> {
   const { dependencies, previewApi } = await createPreviewDependencies();
   window.jawamiPreview = previewApi;
+  alignLeftTextToStart();
   registerRootComponent(() => (
     <AppViewport hasPhoneInsets={searchParams.get("insets") === "phone"}>
       <App dependencies={dependencies} />
