@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { readSettings, writeSettings } from "@/src/storage/settings";
 import type { Database } from "@/src/types/dependencies";
-import type { Settings } from "@/src/types/models";
+import type { Language, Settings } from "@/src/types/models";
 
 export type SettingsStore = Pick<
   StoreApi<Settings>,
@@ -20,18 +20,22 @@ type SettingsStoreOptions = {
   onWriteError: () => void;
 };
 
+export function getInitialLanguage(deviceLanguageCode: string | null): Language {
+  return deviceLanguageCode === "ar" ? "ar" : "fr";
+}
+
 function createDefaultSettings(
   deviceLanguageCode: string | null,
   firstSupplicationId: number,
 ): Settings {
-  const isArabic = deviceLanguageCode === "ar";
+  const language = getInitialLanguage(deviceLanguageCode);
   return {
-    ui_lang: isArabic ? "ar" : "fr",
+    ui_lang: language,
     theme: "system",
     ar_font_pt: 28,
     content_font_pt: 16,
-    show_translation: !isArabic,
-    show_transliteration: !isArabic,
+    show_translation: language === "fr",
+    show_transliteration: language === "fr",
     show_phrases: false,
     repeat: "off",
     auto_next: false,

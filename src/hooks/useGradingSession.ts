@@ -1,0 +1,71 @@
+import { useState } from "react";
+
+import { gradeProgress } from "@/src/domain/reviewSchedule";
+import { playHaptic } from "@/src/services/haptics";
+import type { Grade, Progress } from "@/src/types/models";
+
+import { findProgress, useProgressValue } from "./useProgress";
+import { useProgressActions } from "./useProgressActions";
+import { useServices } from "./useServices";
+
+export type GradeResult = { supplicationId: number; grade: Grade; previousProgress: Progress };
+
+export type GradingSession = {
+  /** Undefined after the last item. */
+  currentId: number | undefined;
+  currentIndex: number;
+  results: GradeResult[];
+  /** Saves the current item's grade, once, and stays on it. Returns false if the write failed. */
+  saveGrade: (grade: Grade) => boolean;
+  saveGradeAndAdvance: (grade: Grade) => void;
+  undoLastGrade: () => void;
+};
+
+export function countKnown(results: readonly GradeResult[]): number {
+  return results.filter((result) => result.grade === "knew").length;
+}
+
+/** Steps through `supplicationIds` for Review and Quiz. `onComplete` follows the last grade. */
+export function useGradingSession(
+  supplicationIds: readonly number[],
+  onComplete?: (results: GradeResult[]) => void,
+): GradingSession {
+  const { getNow } = useServices();
+  const { storeProgress } = useProgressActions();
+  const progressRows = useProgressValue((rows) => rows);
+  const [results, setResults] = useState<GradeResult[]>([]);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const currentId = supplicationIds[currentIndex];
+
+  const saveGrade = (grade: Grade): boolean => {
+    if (currentId === undefined || results.length > currentIndex) return true;
+    const previousProgress = findProgress(progressRows, currentId);
+    const isSaved =
+      !previousProgress.memorized ||
+      storeProgress(gradeProgress(previousProgress, grade, getNow()));
+    if (!isSaved) return false;
+
+    playHaptic();
+    const nextResults = [...results, { supplicationId: currentId, grade, previousProgress }];
+    setResults(nextResults);
+    if (nextResults.length === supplicationIds.length) onComplete?.(nextResults);
+    return true;
+  };
+
+  return {
+    currentId,
+    currentIndex,
+    results,
+    saveGrade,
+    saveGradeAndAdvance: (grade) => {
+      if (saveGrade(grade)) setCurrentIndex(currentIndex + 1);
+    },
+    undoLastGrade: () => {
+      const lastResult = results.at(-1);
+      if (lastResult && storeProgress(lastResult.previousProgress)) {
+        setResults(results.slice(0, -1));
+        setCurrentIndex(results.length - 1);
+      }
+    },
+  };
+}

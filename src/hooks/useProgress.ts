@@ -1,0 +1,66 @@
+import dayjs, { type Dayjs } from "dayjs";
+
+import { findNextDueAt, getDueIds } from "@/src/domain/dueReviews";
+import { createProgress } from "@/src/domain/reviewSchedule";
+import { readAllProgress } from "@/src/storage/progress";
+import type { Progress } from "@/src/types/models";
+
+import { type StoredQuery, useStoredQuery } from "./useStoredQuery";
+
+/** Progress and the time at which it was read, since what is due depends on both. */
+type ProgressSnapshot = { progressRows: Progress[]; nowMs: number };
+
+export const PROGRESS_QUERY: StoredQuery<ProgressSnapshot> = {
+  key: "progress",
+  read: ({ database, dependencies, hasSupplication }) => ({
+    // Rows of entries that left the catalog stay stored, in case the entry returns.
+    progressRows: readAllProgress(database).filter((row) => hasSupplication(row.supplication_id)),
+    nowMs: dependencies.getNowMs(),
+  }),
+};
+
+/** The component re-renders only when the value returned by `select` changes. */
+export function useProgressValue<Value>(
+  select: (progressRows: Progress[], now: Dayjs) => Value,
+): Value {
+  return useStoredQuery(PROGRESS_QUERY, {
+    select: ({ progressRows, nowMs }) => select(progressRows, dayjs(nowMs)),
+  });
+}
+
+export function findProgress(progressRows: readonly Progress[], supplicationId: number): Progress {
+  return (
+    progressRows.find((row) => row.supplication_id === supplicationId) ??
+    createProgress(supplicationId)
+  );
+}
+
+export function useProgress(supplicationId: number): Progress {
+  return useProgressValue((progressRows) => findProgress(progressRows, supplicationId));
+}
+
+export function useDueIds(): number[] {
+  return useProgressValue(getDueIds);
+}
+
+export function useMemorizedIds(): number[] {
+  return useProgressValue((progressRows) =>
+    progressRows.filter((row) => row.memorized).map((row) => row.supplication_id),
+  );
+}
+
+function calculateRefetchDelayMs({ progressRows, nowMs }: ProgressSnapshot): number {
+  const now = dayjs(nowMs);
+  const midnightMs = now.add(1, "day").startOf("day").valueOf();
+  const nextDueMs = findNextDueAt(progressRows, now)?.valueOf() ?? Infinity;
+  return Math.min(midnightMs, nextDueMs) - nowMs;
+}
+
+/** Rereads progress on return to the foreground, at midnight, and when an item falls due. */
+export function useProgressRefetch(): void {
+  useStoredQuery(PROGRESS_QUERY, {
+    select: () => null,
+    refetchOnWindowFocus: "always",
+    refetchInterval: ({ state }) => state.data && calculateRefetchDelayMs(state.data),
+  });
+}

@@ -1,0 +1,24 @@
+import { isolateText } from "@/src/i18n/bidi";
+
+import { useList } from "./useLists";
+import { usePlayback } from "./usePlayback";
+import { useTranslation } from "./useTranslation";
+
+type QueuePosition = {
+  /** Null while the queue is the whole catalog. */
+  listName: string | null;
+  positionLabel: string;
+};
+
+export function useQueuePosition(supplicationId: number): QueuePosition {
+  const { t } = useTranslation();
+  const { listId, supplicationIds } = usePlayback((state) => state.queue);
+  const list = useList(listId);
+  return {
+    listName: list && isolateText(list.name),
+    positionLabel: t("position", {
+      position: supplicationIds.indexOf(supplicationId) + 1,
+      total: supplicationIds.length,
+    }),
+  };
+}

@@ -1,0 +1,24 @@
+import { readLatestQuizSessions, saveQuizSession } from "@/src/storage/quizSessions";
+import type { QuizSession } from "@/src/types/models";
+
+import { useServices } from "./useServices";
+import { type StoredQuery, useStoredQuery, writeAndRefresh } from "./useStoredQuery";
+
+const LATEST_SESSION_COUNT = 5;
+
+export const QUIZ_SESSIONS_QUERY: StoredQuery<QuizSession[]> = {
+  key: "quizSessions",
+  read: ({ database }) => readLatestQuizSessions(database, LATEST_SESSION_COUNT),
+};
+
+export function useLatestQuizSessions(): QuizSession[] {
+  return useStoredQuery(QUIZ_SESSIONS_QUERY, { select: (sessions) => sessions });
+}
+
+export function useStoreQuizSession(): (session: QuizSession) => boolean {
+  const services = useServices();
+  return (session) =>
+    writeAndRefresh(services, [QUIZ_SESSIONS_QUERY], (database) =>
+      saveQuizSession(database, session),
+    );
+}

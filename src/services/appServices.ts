@@ -1,0 +1,94 @@
+import type { QueryClient } from "@tanstack/react-query";
+import dayjs, { type Dayjs } from "dayjs";
+
+import { type CatalogIndex, createCatalogIndex } from "@/src/domain/catalogIndex";
+import { formatExplanationCredit } from "@/src/i18n/format";
+import { type Translation, TRANSLATIONS } from "@/src/i18n/translation";
+import { prepareDatabase } from "@/src/storage/migrations";
+import type { AppDependencies, Database } from "@/src/types/dependencies";
+
+import { storeLayoutDirection } from "./layoutDirection";
+import { createMessageStore, type MessageStore } from "./messageStore";
+import { createPlaybackController, type PlaybackController } from "./playback/playbackController";
+import { createQueryClient } from "./queryClient";
+import { createReminderService, type ReminderService } from "./reminder";
+import { createSettingsStore, type SettingsStore } from "./settingsStore";
+
+export type AppServices = CatalogIndex & {
+  dependencies: AppDependencies;
+  database: Database;
+  queryClient: QueryClient;
+  messageStore: MessageStore;
+  settingsStore: SettingsStore;
+  playback: PlaybackController;
+  reminder: ReminderService;
+  getNow: () => Dayjs;
+  dispose: () => void;
+};
+
+/** Opens the database and starts the services. Throws if it cannot be opened, migrated or read. */
+export function startAppServices(dependencies: AppDependencies): AppServices {
+  const database = dependencies.openDatabase();
+  try {
+    prepareDatabase(database);
+    return createAppServices(dependencies, database);
+  } catch (error) {
+    database.closeSync();
+    throw error;
+  }
+}
+
+function createAppServices(dependencies: AppDependencies, database: Database): AppServices {
+  const catalogIndex = createCatalogIndex(dependencies.catalog);
+  const messageStore = createMessageStore();
+  const settingsStore = createSettingsStore({
+    database,
+    deviceLanguageCode: dependencies.getDeviceLanguageCode(),
+    firstSupplicationId: catalogIndex.firstSupplication.id,
+    onWriteError: () => messageStore.showMessage("writeFailed"),
+  });
+  const getTranslation = (): Translation => TRANSLATIONS[settingsStore.getState().ui_lang];
+  storeLayoutDirection(dependencies.i18nManager, getTranslation().language);
+
+  const playback = createPlaybackController({
+    ...dependencies,
+    settingsStore,
+    getLockScreenMetadata: (supplication, trackKind) => {
+      const translation = getTranslation();
+      return {
+        title: supplication[`title_${translation.language}`],
+        artist:
+          trackKind === "explanation"
+            ? formatExplanationCredit(supplication, translation)
+            : translation.t("appName"),
+      };
+    },
+    onPlaybackError: () => messageStore.showMessage("playbackFailed"),
+  });
+
+  const reminder = createReminderService({
+    ...dependencies,
+    settingsStore,
+    getContent: () => {
+      const { t } = getTranslation();
+      return { title: t("reminderTitle"), body: t("reminderBody"), channelName: t("reminder") };
+    },
+    onError: () => messageStore.showMessage("reminderFailed"),
+  });
+
+  return {
+    ...catalogIndex,
+    dependencies,
+    database,
+    queryClient: createQueryClient(dependencies.appState),
+    messageStore,
+    settingsStore,
+    playback,
+    reminder,
+    getNow: () => dayjs(dependencies.getNowMs()),
+    dispose: () => {
+      playback.dispose();
+      reminder.dispose();
+    },
+  };
+}
