@@ -1,0 +1,74 @@
+import { Fragment, type ReactElement } from "react";
+import { Text } from "react-native";
+
+import { ArabicText } from "@/src/components/ui/ArabicText";
+import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
+import { getPunctuatedText, getWords } from "@/src/domain/words";
+import { useSpokenText } from "@/src/hooks/usePlayback";
+import { useSetting } from "@/src/hooks/useSetting";
+import type { Tint } from "@/src/theme/colors";
+import type { Phrase, Supplication } from "@/src/types/catalog";
+
+type Props = {
+  supplication: Supplication;
+  highlight: Tint;
+  color?: string;
+  onPressWord?: (phraseIndex: number, wordIndex: number) => void;
+};
+
+/** A nested Text cannot be measured, so a longer entry needs one block per phrase to scroll to. */
+const MAX_RUNNING_TEXT_WORDS = 20;
+
+/** `phrases` as one paragraph, with the word being recited highlighted. */
+export function RecitedParagraph({
+  supplication,
+  phrases,
+  highlight,
+  color,
+  onPressWord,
+}: Props & { phrases: readonly Phrase[] }): ReactElement {
+  const fontSize = useSetting("ar_font_pt");
+  const spokenText = useSpokenText(supplication, phrases);
+  // Only colors vary between spans: any other style would change line breaks on Android.
+  const highlightStyle = { color: highlight.accent, backgroundColor: highlight.container };
+
+  return (
+    <ScrollTarget isActive={spokenText !== null}>
+      <ArabicText fontSize={fontSize} color={color}>
+        {phrases.map((phrase, paragraphIndex) =>
+          phrase.words.map((word, wordIndex) => {
+            const isSpoken = spokenText === word || spokenText === phrase;
+            const phraseIndex = supplication.phrases.indexOf(phrase);
+            return (
+              <Fragment key={`${phraseIndex}:${wordIndex}`}>
+                {paragraphIndex + wordIndex > 0 && " "}
+                <Text
+                  testID={isSpoken ? "spoken-word" : undefined}
+                  style={isSpoken && highlightStyle}
+                  onPress={onPressWord && (() => onPressWord(phraseIndex, wordIndex))}
+                >
+                  {getPunctuatedText(word)}
+                </Text>
+              </Fragment>
+            );
+          }),
+        )}
+      </ArabicText>
+    </ScrollTarget>
+  );
+}
+
+/** A supplication's whole text, which follows its recitation. */
+export function RecitedText(props: Props): ReactElement {
+  const { phrases } = props.supplication;
+  if (getWords(phrases).length <= MAX_RUNNING_TEXT_WORDS) {
+    return <RecitedParagraph {...props} phrases={phrases} />;
+  }
+  return (
+    <>
+      {phrases.map((phrase, phraseIndex) => (
+        <RecitedParagraph key={phraseIndex} {...props} phrases={[phrase]} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { ArabicText } from "@/src/components/ui/ArabicText";
+import { StarBadge } from "@/src/components/ui/StarBadge";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import type { Supplication } from "@/src/types/catalog";
+
+type Props = { supplication: Supplication; titleAccessory?: ReactNode };
+
+/** More than fill one line on a tablet. Shaping the rest of the text would be wasted. */
+const FIRST_LINE_WORD_COUNT = 16;
+
+/** A supplication's number, title and first line of Arabic. */
+export function SupplicationRow({ supplication, titleAccessory }: Props): ReactElement {
+  const { language } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <StarBadge supplication={supplication} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="label" fontSize={14} style={styles.title}>
+            {supplication[`title_${language}`]}
+          </AppText>
+          {titleAccessory}
+        </View>
+        <ArabicText fontSize={19} numberOfLines={1} isStartAligned>
+          {supplication.text_ar.split(" ", FIRST_LINE_WORD_COUNT).join(" ")}
+        </ArabicText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingTop: 12,
+    paddingBottom: 6,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+  },
+  text: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 8 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { ArabicText } from "@/src/components/ui/ArabicText";
+import { Card } from "@/src/components/ui/Card";
+import { getPunctuatedText } from "@/src/domain/words";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useColors } from "@/src/hooks/useTheme";
+import type { Tint } from "@/src/theme/colors";
+import type { Word } from "@/src/types/catalog";
+
+/** A card that lays `WordBox` children out as an Arabic paragraph. */
+export function WordBoxCard({
+  children,
+  ...viewProps
+}: PropsWithChildren<ViewProps>): ReactElement {
+  return (
+    <Card style={styles.card} {...viewProps}>
+      <View style={[styles.paragraph, { direction: "rtl" }]}>{children}</View>
+    </Card>
+  );
+}
+
+type Props = { word: Word; tint?: Tint; isHidden?: boolean };
+
+/** A hidden word keeps its width, so revealing it moves no other word. */
+export function WordBox({ word, tint, isHidden }: Props): ReactElement {
+  const colors = useColors();
+  const fontSize = useSetting("ar_font_pt");
+  return (
+    <View>
+      {isHidden && <View style={[styles.mask, { backgroundColor: colors.surfaceMuted }]} />}
+      {tint && <View style={[styles.highlight, { backgroundColor: tint.container }]} />}
+      <ArabicText
+        aria-hidden={isHidden}
+        fontSize={fontSize}
+        color={tint?.accent}
+        style={isHidden && styles.hidden}
+      >
+        {/* Android clips a glyph that overhangs the line, and padding does not prevent it. */}
+        {`\u00A0${getPunctuatedText(word)}\u00A0`}
+      </ArabicText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 8, paddingVertical: 16 },
+  paragraph: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  mask: { position: "absolute", top: "22%", bottom: "22%", left: 4, right: 4, borderRadius: 10 },
+  highlight: { position: "absolute", top: "8%", bottom: "8%", left: 2, right: 2, borderRadius: 10 },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,102 @@
+import { createContext, type ReactElement, use, useEffect, useRef } from "react";
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { calculateRevealOffset } from "@/src/domain/revealOffset";
+
+/** Scroll events this soon after an automatic scroll belong to its animation. */
+const SCROLL_ANIMATION_MS = 700;
+const MANUAL_SCROLL_TIMEOUT_MS = 3000;
+
+const ScrollIntoViewContext = createContext<((target: View) => void) | null>(null);
+
+type Props = ScrollViewProps & {
+  /** Suspends automatic scrolling while the user scrolls, and for a moment after. */
+  yieldsToUser?: boolean;
+};
+
+/** A vertical scroll view that keeps its active `ScrollTarget` visible. */
+export function AutoScrollView({
+  yieldsToUser,
+  contentContainerStyle,
+  children,
+  ...scrollViewProps
+}: Props): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewportRef = useRef({ top: 0, height: 0 });
+  const automaticScrollAtRef = useRef(-Infinity);
+  const manualScrollAtRef = useRef(-Infinity);
+  const isDraggingRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
+
+  const scrollIntoView = (target: View): void => {
+    const isUserScrolling =
+      isDraggingRef.current || Date.now() - manualScrollAtRef.current < MANUAL_SCROLL_TIMEOUT_MS;
+    if (!contentRef.current || (yieldsToUser && isUserScrolling)) return;
+
+    target.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = calculateRevealOffset({ top, height }, viewportRef.current);
+      if (offset === null) return;
+      automaticScrollAtRef.current = Date.now();
+      scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
+    });
+  };
+
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    viewportRef.current.top = nativeEvent.contentOffset.y;
+    if (isDraggingRef.current || Date.now() - automaticScrollAtRef.current > SCROLL_ANIMATION_MS) {
+      manualScrollAtRef.current = Date.now();
+    }
+  };
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      scrollEventThrottle={50}
+      contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height)}
+      onScroll={handleScroll}
+      onScrollBeginDrag={() => (isDraggingRef.current = true)}
+      onScrollEndDrag={() => (isDraggingRef.current = false)}
+      {...scrollViewProps}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentContainerStyle]}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Scrolls into view when `isActive` becomes true. */
+export function ScrollTarget({
+  isActive,
+  ...viewProps
+}: ViewProps & { isActive: boolean }): ReactElement {
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const targetRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isActive) return;
+    // After one frame the scroll view has reported its height, also on the first render.
+    const frame = requestAnimationFrame(
+      () => targetRef.current && scrollIntoView?.(targetRef.current),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [isActive, scrollIntoView]);
+
+  return <View ref={targetRef} collapsable={false} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

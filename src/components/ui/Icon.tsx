@@ -1,0 +1,36 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useTranslation } from "@/src/hooks/useTranslation";
+
+export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+
+type Props = { name: IconName; color: string; size?: number };
+
+/** Icons that point along the reading direction. Media controls never mirror. */
+const MIRRORED_ICONS: ReadonlySet<IconName> = new Set([
+  "arrow-back",
+  "chevron-right",
+  "format-list-bulleted",
+  "playlist-add",
+  "record-voice-over",
+  "undo",
+]);
+
+export function Icon({ name, color, size = 24 }: Props): ReactElement {
+  const isMirrored = useTranslation().direction === "rtl" && MIRRORED_ICONS.has(name);
+  return (
+    <MaterialIcons
+      aria-hidden
+      name={name}
+      color={color}
+      size={size}
+      style={isMirrored && styles.mirrored}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

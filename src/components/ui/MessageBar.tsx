@@ -1,0 +1,81 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useServices } from "@/src/hooks/useServices";
+import { useColors } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import type { Message } from "@/src/services/messageStore";
+import { BUTTON_RADIUS, PADDED_COLUMN, TOUCH_TARGET } from "@/src/theme/layout";
+
+import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
+
+const MESSAGE_TIMEOUT_MS = 4000;
+const UNDO_TIMEOUT_MS = 8000;
+
+function VisibleMessage({ message }: { message: Message }): ReactElement {
+  const { dismissMessage } = useServices().messageStore;
+  const colors = useColors();
+  const { t } = useTranslation();
+  const { textKey, onUndo } = message;
+  useAnnouncement(t(textKey));
+
+  useEffect(() => {
+    const timer = setTimeout(dismissMessage, message.onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [message, dismissMessage]);
+
+  return (
+    <View role="alert" style={[styles.bar, { backgroundColor: colors.text }]}>
+      <AppText variant="caption" fontSize={14} color={colors.background} style={styles.text}>
+        {t(textKey)}
+      </AppText>
+      {onUndo && (
+        <Touchable
+          style={styles.undo}
+          onPress={() => {
+            dismissMessage();
+            onUndo();
+          }}
+        >
+          <AppText variant="button" fontSize={14} color={colors.primaryContainer}>
+            {t("undo")}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/**
+ * Shows the current message over the bottom of its parent. Every screen has one, because iOS
+ * presents a sheet above any view outside it.
+ */
+export function MessageBar(): ReactElement | null {
+  const message = useStore(useServices().messageStore);
+  const isFocused = useIsFocused();
+  if (!message || !isFocused) return null;
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.column}>
+        <VisibleMessage message={message} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", start: 0, end: 0, bottom: 8, pointerEvents: "box-none" },
+  column: PADDED_COLUMN,
+  bar: { borderRadius: BUTTON_RADIUS, flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
+  undo: {
+    minHeight: TOUCH_TARGET,
+    borderRadius: BUTTON_RADIUS,
+    paddingHorizontal: 16,
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "@/src/hooks/useTheme";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+type ContentProps = {
+  title: string;
+  subtitle?: string;
+  color?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+export function Row({ title, subtitle, color, leading, trailing }: ContentProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="label" color={color}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color={colors.textMuted}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+export function TouchableRow({
+  title,
+  subtitle,
+  color,
+  leading,
+  trailing,
+  ...touchableProps
+}: ContentProps & TouchableProps): ReactElement {
+  return (
+    <Touchable aria-label={subtitle ? `${title}, ${subtitle}` : title} {...touchableProps}>
+      <Row title={title} subtitle={subtitle} color={color} leading={leading} trailing={trailing} />
+    </Touchable>
+  );
+}
+
+const SELECTION_ICONS = {
+  checkbox: { selected: "check-box", unselected: "check-box-outline-blank" },
+  radio: { selected: "radio-button-checked", unselected: "radio-button-unchecked" },
+} as const;
+
+type SelectionProps = { kind: keyof typeof SELECTION_ICONS; isSelected: boolean };
+
+export function SelectionIcon({ kind, isSelected }: SelectionProps): ReactElement {
+  const colors = useColors();
+  return isSelected ? (
+    <Icon name={SELECTION_ICONS[kind].selected} color={colors.primary} />
+  ) : (
+    <Icon name={SELECTION_ICONS[kind].unselected} color={colors.textMuted} />
+  );
+}
+
+export function SelectableRow({
+  kind,
+  isSelected,
+  ...rowProps
+}: SelectionProps & Omit<ContentProps, "trailing"> & TouchableProps): ReactElement {
+  return (
+    <TouchableRow
+      role={kind}
+      aria-checked={isSelected}
+      trailing={<SelectionIcon kind={kind} isSelected={isSelected} />}
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: 12, flexDirection: "row", alignItems: "center", gap: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { PADDED_COLUMN } from "@/src/theme/layout";
+
+import { AppText } from "./AppText";
+import { MessageBar } from "./MessageBar";
+
+type Props = PropsWithChildren<{ title: string; trailing?: ReactNode }>;
+
+/** The frame of a tab with a large title. */
+export function TabScreen({ title, trailing, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {trailing}
+      </View>
+      {children}
+      <MessageBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    ...PADDED_COLUMN,
+    minHeight: 64,
+    paddingTop: 4,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+  },
+  title: { paddingHorizontal: 4 },
+});
