@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+
+import { SupplicationRow } from "@/src/components/text/SupplicationRow";
+import { ChipLabel } from "@/src/components/ui/Chip";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useServices } from "@/src/hooks/useServices";
+import { useTints } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import type { Supplication } from "@/src/types/catalog";
+import type { ProgressStatus } from "@/src/types/models";
+
+type Props = { supplication: Supplication; status: ProgressStatus };
+
+const STATUS_APPEARANCE = {
+  new: { tone: "neutral", icon: undefined },
+  memorized: { tone: "primary", icon: "check" },
+  due: { tone: "due", icon: "history" },
+} as const;
+
+export function CatalogRow({ supplication, status }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const { playback } = useServices();
+  const { t, language } = useTranslation();
+  const { tone, icon } = STATUS_APPEARANCE[status];
+  const tint = useTints()[tone];
+  const statusLabel = t(`status_${status}`);
+
+  const openInReader = (): void => {
+    playback.openInCatalog(supplication.id);
+    navigation.navigate("Tabs", { screen: "Reader" });
+  };
+
+  return (
+    <Touchable
+      aria-label={`${supplication.order}. ${supplication[`title_${language}`]}, ${statusLabel}`}
+      onPress={openInReader}
+    >
+      <SupplicationRow
+        supplication={supplication}
+        titleAccessory={<ChipLabel isCompact label={statusLabel} icon={icon} tint={tint} />}
+      />
+    </Touchable>
+  );
+}

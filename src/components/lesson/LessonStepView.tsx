@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+
+import { GapQuestion } from "@/src/components/quiz/GapQuestion";
+import { ContentText } from "@/src/components/ui/ContentText";
+import { getItemAt } from "@/src/domain/getItemAt";
+import type { LessonStep } from "@/src/domain/lessonSteps";
+import { useColors } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import type { Supplication } from "@/src/types/catalog";
+
+import { LessonHeading } from "./LessonHeading";
+import { ListenStep } from "./ListenStep";
+import { ReciteStep } from "./ReciteStep";
+
+type Props = {
+  supplication: Supplication;
+  step: LessonStep;
+  onContinue: () => void;
+  onRedoPhrase: () => void;
+};
+
+export function LessonStepView({
+  supplication,
+  step,
+  onContinue,
+  onRedoPhrase,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { phrases, topic } = supplication;
+  const heading = (
+    <LessonHeading
+      supplication={supplication}
+      stepKind={step.kind === "final" ? "recite" : step.kind}
+    />
+  );
+  const reciteProps = { heading, topic, onContinue, onRedoPhrase };
+
+  switch (step.kind) {
+    case "listen":
+      return (
+        <ListenStep
+          heading={heading}
+          supplication={supplication}
+          phraseIndex={step.phraseIndex}
+          onContinue={onContinue}
+        />
+      );
+    case "complete": {
+      const phrase = getItemAt(phrases, step.phraseIndex);
+      const prompt = (
+        <>
+          {heading}
+          <ContentText language="fr" color={colors.textMuted} isCentered>
+            {phrase.translation_fr}
+          </ContentText>
+        </>
+      );
+      return (
+        <GapQuestion words={phrase.words} topic={topic} prompt={prompt} onContinue={onContinue} />
+      );
+    }
+    case "recite": {
+      const hiddenPhrases = phrases.slice(step.firstPhraseIndex, step.phraseIndex + 1);
+      return (
+        <ReciteStep
+          {...reciteProps}
+          phrases={hiddenPhrases}
+          instruction={t("recitePhrases", { count: hiddenPhrases.length })}
+        />
+      );
+    }
+    case "final":
+      return <ReciteStep {...reciteProps} phrases={phrases} instruction={t("reciteWholeText")} />;
+  }
+}

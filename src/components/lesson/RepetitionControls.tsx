@@ -1,0 +1,86 @@
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { Chip } from "@/src/components/ui/Chip";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { REPETITION_COUNT, usePhraseRepetition } from "@/src/hooks/usePhraseRepetition";
+import { usePlaybackRate } from "@/src/hooks/usePlaybackRate";
+import { useColors, useTopicTint } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import { isolateText } from "@/src/i18n/bidi";
+import type { Tint } from "@/src/theme/colors";
+import type { Supplication } from "@/src/types/catalog";
+
+function PauseCountdown({ pauseMs, tint }: { pauseMs: number; tint: Tint }): ReactElement {
+  const remainingFraction = useSharedValue(1);
+  const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingFraction.get() }] }));
+
+  useEffect(() => {
+    // The bar is a timer, not a decoration, so it also runs when motion is reduced.
+    remainingFraction.set(
+      withTiming(0, { duration: pauseMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
+  }, [remainingFraction, pauseMs]);
+
+  return (
+    <View testID="pause-countdown" style={[styles.countdown, { backgroundColor: tint.container }]}>
+      <Animated.View style={[styles.countdown, { backgroundColor: tint.accent }, barStyle]} />
+    </View>
+  );
+}
+
+type Props = { supplication: Supplication; phraseIndex: number };
+
+export function RepetitionControls({ supplication, phraseIndex }: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const tint = useTopicTint(supplication.topic);
+  const { rateLabel, isNormalRate, cycleRate } = usePlaybackRate();
+  const { state, isRunning, toggleRunning } = usePhraseRepetition(supplication, phraseIndex);
+
+  return (
+    <View style={styles.controls}>
+      <IconButton
+        icon={isRunning ? "pause" : "play-arrow"}
+        label={t(isRunning ? "pause" : "listen")}
+        size={80}
+        iconSize={44}
+        color={colors.surface}
+        backgroundColor={tint.accent}
+        onPress={toggleRunning}
+      />
+      <View style={styles.countdown}>
+        {state.phase === "repeating" && <PauseCountdown pauseMs={state.pauseMs} tint={tint} />}
+      </View>
+      <View style={styles.status}>
+        <AppText variant="label" isCentered>
+          {t(`repetition_${state.phase}`)}
+        </AppText>
+        <AppText variant="caption" color={colors.textMuted} isCentered>
+          {t("repetitionCount", { position: state.repetitionNumber, total: REPETITION_COUNT })}
+        </AppText>
+      </View>
+      <Chip
+        icon="speed"
+        label={`${t("speed")} ${isolateText(rateLabel)}`}
+        aria-label={`${t("speed")} ${rateLabel}`}
+        tint={isNormalRate ? undefined : tint}
+        onPress={cycleRate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: 12, alignItems: "center", gap: 12 },
+  countdown: { width: 160, height: 6, borderRadius: 3 },
+  status: { alignSelf: "stretch" },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { TaskLayout } from "@/src/components/ui/TaskLayout";
+import { useTranslation } from "@/src/hooks/useTranslation";
+
+type Props = { message: string; onResume: () => void; onStartOver: () => void };
+
+export function ResumePrompt({ message, onResume, onStartOver }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TaskLayout
+      footer={
+        <>
+          <Button variant="plain" label={t("startOver")} onPress={onStartOver} />
+          <Button label={t("resume")} onPress={onResume} />
+        </>
+      }
+    >
+      <EmptyState icon="record-voice-over" title={t("resumeTitle")} message={message} />
+    </TaskLayout>
+  );
+}

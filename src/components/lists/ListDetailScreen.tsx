@@ -1,0 +1,114 @@
+import { type ReactElement, useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { SupplicationRow } from "@/src/components/text/SupplicationRow";
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { MessageBar } from "@/src/components/ui/MessageBar";
+import { TopBar } from "@/src/components/ui/TopBar";
+import { type ListsScreenProps, useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useListActions } from "@/src/hooks/useListActions";
+import { useList } from "@/src/hooks/useLists";
+import { useServices } from "@/src/hooks/useServices";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import { COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
+import type { UserList } from "@/src/types/models";
+
+import { ListHeader } from "./ListHeader";
+import type { ReorderableCardContent } from "./ReorderableCard";
+import { ReorderableList } from "./ReorderableList";
+
+function ListItems({ list }: { list: UserList }): ReactElement {
+  const navigation = useAppNavigation();
+  const { getSupplication, playback } = useServices();
+  const { t, language } = useTranslation();
+  const { reorderItems } = useListActions();
+  const openPicker = (): void => navigation.navigate("SupplicationPicker", { listId: list.id });
+
+  const getContent = (supplicationId: number): ReorderableCardContent => {
+    const supplication = getSupplication(supplicationId);
+    return {
+      label: supplication[`title_${language}`],
+      row: <SupplicationRow supplication={supplication} />,
+      onPress: () => {
+        playback.openList(list);
+        playback.showPage(supplicationId);
+        navigation.navigate("Tabs", { screen: "Reader" });
+      },
+      onPressOptions: () =>
+        navigation.navigate("ListItemOptions", { listId: list.id, supplicationId }),
+    };
+  };
+
+  if (list.supplicationIds.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <ListHeader list={list} />
+        <EmptyState icon="playlist-add" title={t("emptyListTitle")} message={t("emptyListMessage")}>
+          <Button icon="add" label={t("addSupplications")} onPress={openPicker} />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+  return (
+    <ReorderableList
+      items={list.supplicationIds}
+      getId={(supplicationId) => supplicationId}
+      getContent={getContent}
+      onReorder={(supplicationIds) => reorderItems(list.id, supplicationIds)}
+      header={<ListHeader list={list} />}
+      footer={
+        <Button
+          variant="plain"
+          icon="add"
+          label={t("addSupplications")}
+          onPress={openPicker}
+          style={styles.addButton}
+        />
+      }
+    />
+  );
+}
+
+export function ListDetailScreen({
+  route,
+  navigation: listsNavigation,
+}: ListsScreenProps<"ListDetail">): ReactElement | null {
+  const { listId } = route.params;
+  const navigation = useAppNavigation();
+  const { t } = useTranslation();
+  const list = useList(listId);
+  const isDeleted = list === null;
+
+  useEffect(() => {
+    if (isDeleted) listsNavigation.popTo("AllLists");
+  }, [isDeleted, listsNavigation]);
+
+  if (isDeleted) return null;
+  return (
+    <View style={styles.fill}>
+      <TopBar exit="back">
+        <View style={styles.fill} />
+        <IconButton
+          icon="edit"
+          label={t("renameList")}
+          onPress={() => navigation.navigate("RenameList", { listId })}
+        />
+        <IconButton
+          icon="delete-outline"
+          label={t("deleteList")}
+          onPress={() => navigation.navigate("DeleteList", { listId })}
+        />
+      </TopBar>
+      <ListItems list={list} />
+      <MessageBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  empty: { ...COLUMN, flexGrow: 1 },
+  addButton: { marginHorizontal: SCREEN_MARGIN, marginTop: 4 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { IconButton } from "@/src/components/ui/IconButton";
+import { Notice } from "@/src/components/ui/Notice";
+import { usePlayback } from "@/src/hooks/usePlayback";
+import { useServices } from "@/src/hooks/useServices";
+import { useTints } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import { HEADER_CHIP_TINT } from "@/src/theme/colors";
+
+export function ExplanationNotice({
+  supplicationId,
+}: {
+  supplicationId: number;
+}): ReactElement | null {
+  const { playback } = useServices();
+  const { t } = useTranslation();
+  const tints = useTints();
+  const status = usePlayback((state) => state.explanationStatus);
+
+  if (status === "idle" || status === "ready") return null;
+  const text = t(`explanation_${status}`);
+  if (status === "loading") {
+    return (
+      <Notice icon="headphones" text={text} tint={HEADER_CHIP_TINT}>
+        <ActivityIndicator aria-hidden color={HEADER_CHIP_TINT.accent} />
+      </Notice>
+    );
+  }
+
+  const tint = status === "offline" ? tints.due : tints.danger;
+  return (
+    <Notice icon={status === "offline" ? "wifi-off" : "error-outline"} text={text} tint={tint}>
+      <IconButton
+        icon="refresh"
+        label={t("retry")}
+        color={tint.accent}
+        size={40}
+        iconSize={24}
+        hitSlop={4}
+        onPress={() => playback.selectTrack(supplicationId, "explanation")}
+      />
+    </Notice>
+  );
+}

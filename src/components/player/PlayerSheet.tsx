@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RecitedText } from "@/src/components/text/RecitedText";
+import { AutoScrollView } from "@/src/components/ui/AutoScrollView";
+import { Sheet } from "@/src/components/ui/Sheet";
+import { usePlayerSupplication } from "@/src/hooks/usePlayback";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import { HEADER_COLORS, TOPIC_COLORS } from "@/src/theme/colors";
+import { SCREEN_MARGIN } from "@/src/theme/layout";
+
+import { ExplanationNotice } from "./ExplanationNotice";
+import { PlaybackOptions } from "./PlaybackOptions";
+import { PlayerTopBar, TrackHeading } from "./PlayerHeader";
+import { SeekBar } from "./SeekBar";
+import { TransportControls } from "./TransportControls";
+
+const HIGHLIGHT = { container: HEADER_COLORS.recessed, accent: HEADER_COLORS.gold };
+
+export function PlayerSheet(): ReactElement {
+  const { t } = useTranslation();
+  const supplication = usePlayerSupplication();
+  const backgroundColor = TOPIC_COLORS[supplication.topic].headerBackground;
+
+  return (
+    <Sheet
+      label={t("player")}
+      fullColor={backgroundColor}
+      footer={
+        <>
+          <ExplanationNotice supplicationId={supplication.id} />
+          <View style={{ direction: "ltr" }}>
+            <SeekBar key={supplication.id} supplication={supplication} />
+            <TransportControls backgroundColor={backgroundColor} />
+          </View>
+          <PlaybackOptions backgroundColor={backgroundColor} />
+        </>
+      }
+    >
+      <PlayerTopBar supplication={supplication} />
+      <AutoScrollView key={supplication.id} yieldsToUser alwaysBounceVertical={false}>
+        <TrackHeading supplication={supplication} />
+        <View style={styles.text}>
+          <RecitedText
+            supplication={supplication}
+            color={HEADER_COLORS.text}
+            highlight={HIGHLIGHT}
+          />
+        </View>
+      </AutoScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { WordBox, WordBoxCard } from "@/src/components/text/WordBox";
+import { ArabicText } from "@/src/components/ui/ArabicText";
+import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
+import type { Gap } from "@/src/domain/gapQuestion";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useColors, useTints } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import type { Tint } from "@/src/theme/colors";
+import { AMIRI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
+import type { Word } from "@/src/types/catalog";
+
+/** Every blank has the same width, so that it gives no clue to its word. */
+const BLANK_WIDTH_EM = 2.6;
+
+function Blank({ word, currentTint }: { word: Word; currentTint?: Tint }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const fontSize = useSetting("ar_font_pt");
+  return (
+    <View style={[styles.blankRow, { minHeight: Math.ceil(fontSize * AMIRI_LINE_HEIGHT_RATIO) }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(currentTint ? "currentGap" : "gap")}
+        style={[
+          styles.blank,
+          {
+            width: fontSize * BLANK_WIDTH_EM,
+            height: fontSize * 1.25,
+            backgroundColor: currentTint?.container ?? colors.surfaceMuted,
+            borderColor: currentTint?.accent ?? colors.surfaceMuted,
+          },
+        ]}
+      />
+      {word.punctuation !== "" && <ArabicText fontSize={fontSize}>{word.punctuation}</ArabicText>}
+    </View>
+  );
+}
+
+type Props = {
+  words: readonly Word[];
+  gaps: readonly Gap[];
+  /** Equal to the length of `gaps` once all are filled. */
+  currentGapIndex: number;
+  missedGapIndexes: ReadonlySet<number>;
+  tint: Tint;
+};
+
+export function GapText({
+  words,
+  gaps,
+  currentGapIndex,
+  missedGapIndexes,
+  tint,
+}: Props): ReactElement {
+  const tints = useTints();
+
+  const renderWord = (word: Word, wordIndex: number): ReactElement => {
+    const gapIndex = gaps.findIndex((gap) => gap.wordIndex === wordIndex);
+    if (gapIndex === -1) return <WordBox key={wordIndex} word={word} />;
+
+    const isMissed = missedGapIndexes.has(gapIndex);
+    const isCurrent = gapIndex === currentGapIndex;
+    return (
+      <ScrollTarget key={wordIndex} isActive={isCurrent}>
+        {isMissed || gapIndex < currentGapIndex ? (
+          <WordBox word={word} tint={isMissed ? tints.danger : tints.primary} />
+        ) : (
+          <Blank word={word} currentTint={isCurrent ? tint : undefined} />
+        )}
+      </ScrollTarget>
+    );
+  };
+
+  return <WordBoxCard>{words.map(renderWord)}</WordBoxCard>;
+}
+
+const styles = StyleSheet.create({
+  blankRow: { paddingHorizontal: 4, flexDirection: "row", alignItems: "center", gap: 2 },
+  blank: { borderRadius: 10, borderWidth: 2 },
+});

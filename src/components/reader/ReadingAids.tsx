@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ContentText } from "@/src/components/ui/ContentText";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { getItemAt } from "@/src/domain/getItemAt";
+import { useServices } from "@/src/hooks/useServices";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useTopicTint } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import { TOUCH_TARGET } from "@/src/theme/layout";
+import type { Phrase, Supplication, Topic } from "@/src/types/catalog";
+
+type AidsProps = {
+  text: Pick<Phrase, "transliteration" | "translation_fr">;
+  topic: Topic;
+  isCentered?: boolean;
+};
+
+/** The transcription and the translation of `text`, each if it is turned on. */
+function ReadingAids({ text, topic, isCentered }: AidsProps): ReactElement {
+  const { accent } = useTopicTint(topic);
+  const showsTransliteration = useSetting("show_transliteration");
+  const showsTranslation = useSetting("show_translation");
+  return (
+    <>
+      {showsTransliteration && (
+        <ContentText language="fr" color={accent} isCentered={isCentered}>
+          {text.transliteration}
+        </ContentText>
+      )}
+      {showsTranslation && (
+        <ContentText language="fr" isCentered={isCentered}>
+          {text.translation_fr}
+        </ContentText>
+      )}
+    </>
+  );
+}
+
+function useHasReadingAids(): boolean {
+  const showsTransliteration = useSetting("show_transliteration");
+  return useSetting("show_translation") || showsTransliteration;
+}
+
+export function WholeTextAids({
+  supplication,
+}: {
+  supplication: Supplication;
+}): ReactElement | null {
+  const showsPhrases = useSetting("show_phrases");
+  if (!useHasReadingAids() || showsPhrases) return null;
+  return (
+    <View style={styles.wholeText}>
+      <ReadingAids text={supplication} topic={supplication.topic} />
+    </View>
+  );
+}
+
+type PhraseProps = { supplication: Supplication; phraseIndex: number };
+
+/** A tap plays the recitation from the phrase. */
+export function PhraseAids({ supplication, phraseIndex }: PhraseProps): ReactElement {
+  const { playback } = useServices();
+  const { t } = useTranslation();
+  const { accent } = useTopicTint(supplication.topic);
+  const hasReadingAids = useHasReadingAids();
+  return (
+    <Touchable
+      aria-label={hasReadingAids ? undefined : t("playFromPhrase")}
+      accessibilityHint={hasReadingAids ? t("playFromPhrase") : undefined}
+      onPress={() => playback.playRecitationFrom(supplication.id, phraseIndex)}
+      style={styles.phrase}
+    >
+      {hasReadingAids ? (
+        <ReadingAids
+          text={getItemAt(supplication.phrases, phraseIndex)}
+          topic={supplication.topic}
+          isCentered
+        />
+      ) : (
+        <View style={styles.playIcon}>
+          <Icon name="play-circle-outline" color={accent} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  wholeText: { paddingHorizontal: 4, gap: 8 },
+  phrase: { minHeight: TOUCH_TARGET, paddingBottom: 12, justifyContent: "center", gap: 4 },
+  playIcon: { alignSelf: "center" },
+});

@@ -1,0 +1,63 @@
+import { Fragment, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RecitedParagraph, RecitedText } from "@/src/components/text/RecitedText";
+import { AppText } from "@/src/components/ui/AppText";
+import { Card } from "@/src/components/ui/Card";
+import { Divider } from "@/src/components/ui/Divider";
+import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useColors, useTopicTint } from "@/src/hooks/useTheme";
+import { useTranslation } from "@/src/hooks/useTranslation";
+import { formatSource } from "@/src/i18n/format";
+import type { Supplication } from "@/src/types/catalog";
+
+import { ReaderActions } from "./ReaderActions";
+import { PhraseAids } from "./ReadingAids";
+
+export function SupplicationCard({ supplication }: { supplication: Supplication }): ReactElement {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const translation = useTranslation();
+  const showsPhrases = useSetting("show_phrases");
+  const textProps = {
+    supplication,
+    highlight: useTopicTint(supplication.topic),
+    onPressWord: (phraseIndex: number, wordIndex: number) =>
+      navigation.navigate("Word", { supplicationId: supplication.id, phraseIndex, wordIndex }),
+  };
+
+  return (
+    <Card>
+      <View style={styles.text}>
+        {showsPhrases ? (
+          supplication.phrases.map((phrase, phraseIndex) => (
+            <Fragment key={phraseIndex}>
+              <RecitedParagraph {...textProps} phrases={[phrase]} />
+              <PhraseAids supplication={supplication} phraseIndex={phraseIndex} />
+              <Divider />
+            </Fragment>
+          ))
+        ) : (
+          <RecitedText {...textProps} />
+        )}
+      </View>
+      <AppText
+        variant="caption"
+        fontSize={12}
+        color={colors.textMuted}
+        isCentered
+        style={styles.source}
+      >
+        {formatSource(supplication.source, translation)}
+      </AppText>
+      <Divider />
+      <ReaderActions supplication={supplication} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingTop: 16 },
+  source: { paddingVertical: 12 },
+});
