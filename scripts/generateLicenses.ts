@@ -9,7 +9,10 @@ type Component = Notice & { licenseFile?: string };
 
 const EXPORT_DIRECTORY = "artifacts/license-export";
 const OUTPUT_DIRECTORY = "src/components/about";
-const COPYRIGHT_LINE = /^\W*Copyright (\(c\)|©|\d{4}).*$/gim;
+const COPYRIGHT_LINE = /^ *Copyright (?!Holder|and ).*$/gm;
+const META_COPYRIGHT = "Copyright (c) Meta Platforms, Inc. and affiliates.";
+/** Packages of the React Native and Metro repositories, published without a license file. */
+const META_PACKAGE_NAME = /^(@react-native\/|metro-)/;
 /** A blank line, or the line end before a list item. */
 const PARAGRAPH_BREAK = /\n\s*\n|\n(?=\s*(?:\d+[.)]|\*) )/;
 
@@ -32,7 +35,7 @@ const COMPONENTS_OUTSIDE_NPM: Component[] = [
   {
     name: "Hermes",
     license: "MIT",
-    copyright: "Copyright (c) Meta Platforms, Inc. and affiliates.",
+    copyright: META_COPYRIGHT,
   },
 ];
 
@@ -43,6 +46,12 @@ function findCopyright(licenseFile: string): string | undefined {
     .join("\n");
 }
 
+function inferCopyright(packageName: string): string {
+  return META_PACKAGE_NAME.test(packageName)
+    ? META_COPYRIGHT
+    : `Copyright the ${packageName} authors`;
+}
+
 function readFont(name: string, packageName: string): Component {
   const licenseFile = `node_modules/${packageName}/LICENSE_FONT`;
   const copyright = findCopyright(licenseFile);
@@ -51,15 +60,10 @@ function readFont(name: string, packageName: string): Component {
 }
 
 function readPackage(directory: string): Component {
-  const { name, license, author } = JSON.parse(
-    readFileSync(path.join(directory, "package.json"), "utf8"),
-  );
+  const { name, license } = JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8"));
   const fileName = readdirSync(directory).find((entry) => /^licen[cs]e(\.\w+)?$/i.test(entry));
   const licenseFile = fileName && path.join(directory, fileName);
-  const authorName = (author?.name ?? author)?.replace(/\s*[<(].*/, "");
-  const copyright =
-    (licenseFile && findCopyright(licenseFile)) ??
-    `Copyright ${authorName ?? `the ${name} authors`}`;
+  const copyright = (licenseFile && findCopyright(licenseFile)) ?? inferCopyright(name);
   // A font package's code is under its first license; `readFont` covers the font.
   return { name, license: license.split(" AND ")[0], copyright, licenseFile };
 }
