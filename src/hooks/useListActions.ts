@@ -54,7 +54,9 @@ export function useListActions(): ListActions {
         ? removeItem(list.id, supplicationId)
         : addItem(list.id, supplicationId),
     removeItemWithUndo: (list, supplicationId) => {
-      const index = list.supplicationIds.indexOf(supplicationId);
+      // The stored list can hold entries that left the catalog, which `list` omits.
+      const storedList = storage.readLists(services.database).find(({ id }) => id === list.id);
+      const index = storedList?.supplicationIds.indexOf(supplicationId);
       if (!removeItem(list.id, supplicationId)) return false;
       services.messageStore.showMessage("removedFromList", () =>
         addItem(list.id, supplicationId, index),

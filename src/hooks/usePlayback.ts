@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { useStore } from "zustand";
 
 import { getItemAt } from "@/src/domain/getItemAt";
@@ -55,7 +55,8 @@ export function useExcerptCleanup(): void {
 
 export function usePauseOnMount(): void {
   const { playback } = useServices();
-  useEffect(() => playback.pause(), [playback]);
+  // A layout effect runs before the effect in which a child starts its own audio.
+  useLayoutEffect(() => playback.pause(), [playback]);
 }
 
 export function useTrackKind(): TrackKind {

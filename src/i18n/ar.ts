@@ -38,7 +38,7 @@ export const ar: ArabicStrings = {
 
   // Failures
   writeFailed: "تعذّر حفظ التغيير. تحقّق من مساحة التخزين ثم أعد المحاولة.",
-  playbackFailed: "تعذّر تشغيل الدعاء، أعد المحاولة.",
+  playbackFailed: "تعذّر تشغيل التسجيل، أعد المحاولة.",
   shareFailed: "تعذّرت المشاركة، أعد المحاولة.",
   reminderFailed: "تعذّر ضبط التذكير، أعد المحاولة.",
   databaseFailedTitle: "تعذّر فتح بياناتك",
@@ -46,7 +46,7 @@ export const ar: ArabicStrings = {
   newerDatabaseTitle: "حدّث تطبيق جوامع",
   newerDatabaseMessage: "بياناتك من إصدار أحدث من التطبيق، وهي سليمة لم تُمسّ.",
   renderFailedTitle: "حدث خطأ",
-  renderFailedMessage: "تقدّمك وقوائمك باقية كما هي.",
+  renderFailedMessage: "لم يُفقد شيء من تقدّمك وقوائمك.",
 
   // Reader
   topic_guidance: "الهداية",
@@ -82,7 +82,7 @@ export const ar: ArabicStrings = {
   player: "المشغّل",
   openPlayer: "فتح المشغّل",
   closePlayer: "تصغير المشغّل",
-  play: "تشغيل",
+  play: "بدء التشغيل",
   trackSelector: "التسجيل",
   track_recitation: "الدعاء",
   track_explanation: "الشرح",
@@ -107,8 +107,8 @@ export const ar: ArabicStrings = {
 
   // Index
   memorizedOfTotal: {
-    zero: "المحفوظ 0 من %{total}",
-    one: "حفظت دعاءً من %{total}",
+    zero: "حفظت 0 من %{total}",
+    one: "حفظت دعاءً واحدًا من %{total}",
     two: "حفظت دعاءين من %{total}",
     few: "حفظت %{count} أدعية من %{total}",
     many: "حفظت %{count} دعاءً من %{total}",
@@ -127,9 +127,9 @@ export const ar: ArabicStrings = {
   status_due: "للمراجعة",
   noResultsTitle: "لا نتائج",
   noResultsMessage: "جرّب كلمة أخرى أو رقم الدعاء.",
-  noResultsInFilterMessage: "توجد أدعية مطابقة خارج هذه التصفية.",
+  noResultsInFilterMessage: "توجد أدعية تطابق بحثك، لكن التصفية تخفيها.",
   emptyFilterTitle_memorized: "لا أدعية محفوظة بعد",
-  emptyFilterMessage_memorized: "اختر «محفوظ» تحت كل دعاء تحفظه.",
+  emptyFilterMessage_memorized: "اختر «محفوظ» تحت كل دعاء أتممت حفظه.",
   emptyFilterTitle_new: "حفظت الأدعية كلها",
   emptyFilterMessage_new: "داوم على المراجعة ليثبت حفظك.",
   emptyFilterTitle_due: "لا مراجعات الآن",
@@ -150,11 +150,11 @@ export const ar: ArabicStrings = {
   create: "إنشاء",
   save: "حفظ",
   listName: "اسم القائمة",
-  listNamePlaceholder: "الصباح، بعد الصلاة…",
+  listNamePlaceholder: "مثلًا: أدعية الصباح",
   listNameError_blank: "اكتب اسمًا للقائمة.",
   listNameError_tooLong: "يجب ألّا يزيد الاسم على %{max} حرفًا.",
   discardNameQuestion: "أتريد الإغلاق دون حفظ هذا الاسم؟",
-  discard: "تجاهل",
+  discard: "إغلاق دون حفظ",
   playList: "تشغيل",
   readList: "قراءة",
   emptyListTitle: "هذه القائمة فارغة",
@@ -188,7 +188,7 @@ export const ar: ArabicStrings = {
   },
   returns: "يعود %{day}",
   reviewOn: "مراجعته %{day}",
-  notScheduled: "لم يُحفظ بعد",
+  notScheduled: "ليس في محفوظاتك",
   nothingDueToday: "لا مراجعات اليوم",
   nothingDueNow: "لا مراجعات الآن",
   nextReview: "المراجعة القادمة: %{day} عند الساعة %{time}.",
@@ -242,7 +242,7 @@ export const ar: ArabicStrings = {
   currentGap: "الكلمة المطلوبة",
   gapPrompt: "اختر الكلمة الناقصة",
   gapCorrect: "أصبت",
-  gapWrong: "ليست هذه. المس الكلمة الصحيحة.",
+  gapWrong: "ليست هذه الكلمة. المس الكلمة الصحيحة.",
   correctWord: "الإجابة الصحيحة",
   wrongWord: "إجابة خاطئة",
   gapMistakeCount: {
@@ -336,7 +336,7 @@ export const ar: ArabicStrings = {
   aboutStatus:
     "اختيار الأدعية وعناوينها وترجمتها ومعاني كلماتها وشروحها المكتوبة من عمل نموذج ذكاء اصطناعي، ولم يراجعها أحد من أهل العلم. وقد قوبل النص العربي آليًّا، حرفًا حرفًا وحركةً حركةً، بنص مرجعي.",
   aboutVoice:
-    "التسجيلات الموسومة بـ«صوت آلي» مولّدة بالحاسوب ولا تراعي أحكام التجويد، فصحّح نطقك على معلّم. أما الشروح الصوتية فهي أجوبة مسجّلة للشيخ ابن باز من موقع binbaz.org.sa.",
+    "التسجيلات الموسومة بـ«صوت آلي» مولّدة بالحاسوب، لا تراعي أحكام التجويد ولم يراجعها أحد سماعًا بعد، فصحّح نطقك على معلّم. أما الشروح الصوتية فهي أجوبة مسجّلة للشيخ ابن باز من موقع binbaz.org.sa، اختيرت بناءً على نصوصها المكتوبة.",
   aboutPrivacyTitle: "الخصوصية",
   aboutPrivacy:
     "لا حساب ولا إعلانات ولا تتبّع. يبقى تقدّمك وقوائمك وإعداداتك على هذا الجهاز، وفي نسخ النظام الاحتياطية (iCloud أو Google) إن كانت مفعّلة. ولا يتصل التطبيق بالإنترنت إلا إذا شغّلت شرحًا صوتيًّا، فيجلبه من الخادم files.zadapps.info الذي يرى حينئذ عنوان IP الخاص بك والملف المطلوب.",

@@ -26,12 +26,13 @@ export const fr = {
   tabSettings: "Réglages",
 
   // Failures
-  writeFailed: "Enregistrement impossible. Vérifiez l’espace libre, puis réessayez.",
+  writeFailed:
+    "Impossible d’enregistrer la modification. Vérifiez l’espace de stockage, puis réessayez.",
   playbackFailed: "Impossible de lire la récitation, réessayez.",
-  shareFailed: "Le partage n’a pas pu s’ouvrir, réessayez.",
-  reminderFailed: "Le rappel n’a pas pu être réglé, réessayez.",
+  shareFailed: "Impossible de partager cette invocation, réessayez.",
+  reminderFailed: "Impossible de programmer le rappel, réessayez.",
   databaseFailedTitle: "Impossible d’ouvrir vos données",
-  databaseFailedMessage: "Rien n’a été effacé. Vérifiez l’espace libre, puis réessayez.",
+  databaseFailedMessage: "Rien n’a été effacé. Vérifiez l’espace de stockage, puis réessayez.",
   newerDatabaseTitle: "Mettez Jawami à jour",
   newerDatabaseMessage:
     "Vos données viennent d’une version plus récente de l’application. Elles sont intactes.",
@@ -64,15 +65,15 @@ export const fr = {
   bookReference: "Riyad as-Salihin %{number}",
   collectedBy: "%{collection}",
   grade_sahih: "authentique",
-  grade_hasan: "bon",
-  gradedBy_sahih: "authentique selon %{grader}",
-  gradedBy_hasan: "bon selon %{grader}",
+  grade_hasan: "bon (hasan)",
+  gradedBy_sahih: "jugé authentique par %{grader}",
+  gradedBy_hasan: "jugé bon (hasan) par %{grader}",
 
   // Player
   player: "Lecteur",
   openPlayer: "Ouvrir le lecteur",
   closePlayer: "Réduire le lecteur",
-  play: "Lire",
+  play: "Lancer l’écoute",
   trackSelector: "Piste",
   track_recitation: "Récitation",
   track_explanation: "Explication",
@@ -113,7 +114,7 @@ export const fr = {
   status_due: "À réviser",
   noResultsTitle: "Aucune invocation trouvée",
   noResultsMessage: "Essayez un autre mot, ou le numéro de l’invocation.",
-  noResultsInFilterMessage: "D’autres invocations correspondent, en dehors de ce filtre.",
+  noResultsInFilterMessage: "Ce filtre masque des invocations qui correspondent à votre recherche.",
   emptyFilterTitle_memorized: "Aucune invocation mémorisée",
   emptyFilterMessage_memorized:
     "Cochez «\u00A0Mémorisée\u00A0» sous celles que vous savez par cœur.",
@@ -142,7 +143,7 @@ export const fr = {
   listNameError_tooLong: "Le nom ne doit pas dépasser %{max} caractères.",
   discardNameQuestion: "Fermer sans enregistrer ce nom\u00A0?",
   discard: "Abandonner",
-  playList: "Écouter",
+  playList: "Tout écouter",
   readList: "Lire",
   emptyListTitle: "Cette liste est vide",
   emptyListMessage: "Ajoutez des invocations, puis rangez-les dans l’ordre qui vous convient.",
@@ -238,7 +239,7 @@ export const fr = {
   startOver: "Recommencer",
   lessonFinished: "Leçon terminée",
   offerMemorized:
-    "Vous la savez par cœur\u00A0? Marquez-la\u00A0: elle reviendra demain en révision.",
+    "Vous la savez par cœur\u00A0? Marquez-la comme mémorisée\u00A0: vous la réviserez demain.",
   alreadyMemorized: "Elle est déjà mémorisée\u00A0: la date de sa révision ne change pas.",
   markMemorized: "Marquer comme mémorisée",
   later: "Plus tard",
@@ -289,20 +290,20 @@ export const fr = {
   aboutStatus:
     "Le choix des invocations, les titres, les traductions, le sens des mots et les explications écrites sont dus à un modèle d’intelligence artificielle. Aucun savant ne les a relus. Le texte arabe a été comparé par un programme, signe par signe, à un texte de référence.",
   aboutVoice:
-    "Les récitations marquées «\u00A0voix de synthèse\u00A0» sont produites par ordinateur et n’appliquent pas le tajwid\u00A0: vérifiez votre prononciation auprès d’un enseignant. Les explications audio sont des réponses enregistrées du cheikh Ibn Baz, en arabe (binbaz.org.sa).",
+    "Les récitations marquées «\u00A0voix de synthèse\u00A0» sont produites par ordinateur, sans tajwid, et personne ne les a encore vérifiées à l’écoute\u00A0: contrôlez votre prononciation auprès d’un enseignant. Les explications audio sont des réponses enregistrées du cheikh Ibn Baz, en arabe (binbaz.org.sa), choisies d’après leur transcription.",
   aboutPrivacyTitle: "Vie privée",
   aboutPrivacy:
     "Ni compte, ni publicité, ni mesure d’audience. Votre progression, vos listes et vos réglages restent sur cet appareil, et dans ses sauvegardes système (iCloud ou Google) si vous les avez activées. Internet ne sert que si vous lancez une explication audio\u00A0: elle vient de files.zadapps.info, qui voit alors votre adresse IP et le fichier demandé.",
   transliterationKeyTitle: "Lire la phonétique",
   sound_longVowels: "voyelles longues\u00A0; u se lit «\u00A0ou\u00A0»",
   sound_hamza: "bref arrêt de la voix",
-  sound_ayn: "son sonore, gorge serrée",
+  sound_ayn: "son produit en serrant la gorge",
   sound_h: "h expiré, comme dans l’anglais «\u00A0home\u00A0»",
   sound_pharyngealH: "h soufflé fort, du fond de la gorge",
   sound_kh: "comme la jota espagnole",
   sound_gh: "comme le r de «\u00A0Paris\u00A0»",
   sound_r: "r roulé",
-  sound_q: "k prononcé au fond du palais",
+  sound_q: "k prononcé tout au fond de la bouche",
   sound_th: "comme dans l’anglais «\u00A0think\u00A0»",
   sound_dh: "comme dans l’anglais «\u00A0this\u00A0»",
   sound_sh: "comme le ch de «\u00A0chat\u00A0»",

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { Route } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -20,21 +21,21 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 };
 
 type TabProps = {
-  name: keyof TabParams;
-  routeKey: string;
+  route: Route<string>;
   isSelected: boolean;
   navigation: BottomTabBarProps["navigation"];
 };
 
-function Tab({ name, routeKey, isSelected, navigation }: TabProps): ReactElement {
+function Tab({ route, isSelected, navigation }: TabProps): ReactElement {
+  const name = route.name as keyof TabParams;
   const { t } = useTranslation();
   const colors = useColors();
   const color = isSelected ? colors.primary : colors.textMuted;
 
   const selectTab = (): void => {
     // On the selected tab, the event returns its stack to the first screen.
-    navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
-    if (!isSelected) navigation.navigate(name, undefined, { merge: true });
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(name, route.params);
   };
 
   return (
@@ -80,8 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           {state.routes.map((route, index) => (
             <Tab
               key={route.key}
-              name={route.name as keyof TabParams}
-              routeKey={route.key}
+              route={route}
               isSelected={index === state.index}
               navigation={navigation}
             />

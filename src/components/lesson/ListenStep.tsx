@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RecitedParagraph } from "@/src/components/text/RecitedText";
+import { Transliteration } from "@/src/components/text/Transliteration";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
@@ -49,9 +50,9 @@ export function ListenStep({
         )}
         <RecitedParagraph supplication={supplication} phrases={[phrase]} highlight={tint} />
         <View style={styles.aids}>
-          <ContentText language="fr" color={tint.accent} isCentered>
+          <Transliteration topic={supplication.topic} isCentered>
             {phrase.transliteration}
-          </ContentText>
+          </Transliteration>
           <ContentText language="fr" isCentered>
             {phrase.translation_fr}
           </ContentText>

@@ -98,19 +98,17 @@ export function QuizSetupScreen({ route }: BottomTabScreenProps<TabParams, "Quiz
             onChange={setMode}
           />
         </Section>
-        <View style={styles.start}>
-          {isScopeEmpty && (
-            <Notice icon="info-outline" tint={tints.due} text={t("emptyScopeHint")} />
-          )}
-          <Button label={t("start")} disabled={isScopeEmpty} onPress={startQuiz} />
-        </View>
         <LatestScores />
       </ScrollView>
+      <View style={styles.start}>
+        {isScopeEmpty && <Notice icon="info-outline" tint={tints.due} text={t("emptyScopeHint")} />}
+        <Button label={t("start")} disabled={isScopeEmpty} onPress={startQuiz} />
+      </View>
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...PADDED_COLUMN, paddingBottom: 16, gap: 16 },
-  start: { gap: 8 },
+  content: { ...PADDED_COLUMN, paddingBottom: 8, gap: 12 },
+  start: { ...PADDED_COLUMN, paddingTop: 8, paddingBottom: 4, gap: 8 },
 });

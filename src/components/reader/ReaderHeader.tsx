@@ -22,7 +22,7 @@ export function PinnedHeader({ supplication }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const backgroundColor = TOPIC_COLORS[supplication.topic].headerBackground;
   return (
-    <View style={{ backgroundColor, paddingTop: insets.top }}>
+    <View style={[styles.pinnedHeader, { backgroundColor, paddingTop: insets.top }]}>
       <StarPattern />
       <View style={styles.pinnedRow}>
         <QueuePosition supplicationId={supplication.id} />
@@ -39,7 +39,7 @@ export function TitleHeader({ supplication }: Props): ReactElement {
   return (
     <View style={[styles.titleHeader, { backgroundColor }]}>
       <View style={[styles.overscroll, { backgroundColor }]} />
-      <StarPattern offsetY={insets.top + PINNED_ROW_HEIGHT} />
+      <StarPattern offsetY={insets.top + PINNED_ROW_HEIGHT - 1} />
       <View style={styles.titleRow}>
         <StarBadge supplication={supplication} size={56} isOnHeader />
         <View style={styles.titleText}>
@@ -56,6 +56,8 @@ export function TitleHeader({ supplication }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The overlap hides the seam that rounding leaves at a fractional pixel density.
+  pinnedHeader: { marginBottom: -1, zIndex: 1 },
   pinnedRow: {
     ...PADDED_COLUMN,
     height: PINNED_ROW_HEIGHT,
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 12,
   },
-  titleHeader: { paddingBottom: CARD_OVERLAP + 12, marginBottom: -CARD_OVERLAP },
+  titleHeader: { paddingTop: 4, paddingBottom: CARD_OVERLAP + 12, marginBottom: -CARD_OVERLAP },
   // Keeps the header's color behind the bounce at the top of an iOS scroll view.
   overscroll: {
     position: "absolute",

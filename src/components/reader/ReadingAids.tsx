@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Transliteration } from "@/src/components/text/Transliteration";
 import { ContentText } from "@/src/components/ui/ContentText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
@@ -20,15 +21,14 @@ type AidsProps = {
 
 /** The transcription and the translation of `text`, each if it is turned on. */
 function ReadingAids({ text, topic, isCentered }: AidsProps): ReactElement {
-  const { accent } = useTopicTint(topic);
   const showsTransliteration = useSetting("show_transliteration");
   const showsTranslation = useSetting("show_translation");
   return (
     <>
       {showsTransliteration && (
-        <ContentText language="fr" color={accent} isCentered={isCentered}>
+        <Transliteration topic={topic} isCentered={isCentered}>
           {text.transliteration}
-        </ContentText>
+        </Transliteration>
       )}
       {showsTranslation && (
         <ContentText language="fr" isCentered={isCentered}>

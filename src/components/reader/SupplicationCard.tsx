@@ -33,9 +33,13 @@ export function SupplicationCard({ supplication }: { supplication: Supplication 
         {showsPhrases ? (
           supplication.phrases.map((phrase, phraseIndex) => (
             <Fragment key={phraseIndex}>
+              {phraseIndex > 0 && (
+                <View style={styles.phraseDivider}>
+                  <Divider />
+                </View>
+              )}
               <RecitedParagraph {...textProps} phrases={[phrase]} />
               <PhraseAids supplication={supplication} phraseIndex={phraseIndex} />
-              <Divider />
             </Fragment>
           ))
         ) : (
@@ -59,5 +63,6 @@ export function SupplicationCard({ supplication }: { supplication: Supplication 
 
 const styles = StyleSheet.create({
   text: { paddingTop: 16 },
-  source: { paddingVertical: 12 },
+  phraseDivider: { paddingBottom: 12 },
+  source: { marginHorizontal: -12, paddingTop: 4, paddingBottom: 12 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Transliteration } from "@/src/components/text/Transliteration";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Button } from "@/src/components/ui/Button";
 import { ContentText } from "@/src/components/ui/ContentText";
@@ -43,9 +44,9 @@ export function WordSheet({ route }: ScreenProps<"Word">): ReactElement {
           {word.text_ar}
         </ArabicText>
         <View style={styles.meaning}>
-          <ContentText language="fr" color={accent} isCentered>
+          <Transliteration topic={supplication.topic} isCentered>
             {word.transliteration}
-          </ContentText>
+          </Transliteration>
           <ContentText language="fr" variant="label" isCentered>
             {word.gloss_fr}
           </ContentText>

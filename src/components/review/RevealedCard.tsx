@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { RecitedText } from "@/src/components/text/RecitedText";
+import { Transliteration } from "@/src/components/text/Transliteration";
 import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
 import { Card } from "@/src/components/ui/Card";
 import { Chip } from "@/src/components/ui/Chip";
-import { ContentText } from "@/src/components/ui/ContentText";
 import { useExcerptCleanup, useIsReciting, usePlayback } from "@/src/hooks/usePlayback";
 import { useServices } from "@/src/hooks/useServices";
 import { useSetting } from "@/src/hooks/useSetting";
@@ -29,9 +29,9 @@ export function RevealedCard({ supplication }: { supplication: Supplication }): 
       <Card style={styles.card}>
         <RecitedText supplication={supplication} highlight={tint} />
         {showsTransliteration && (
-          <ContentText language="fr" color={tint.accent} isCentered style={styles.transliteration}>
+          <Transliteration topic={supplication.topic} isCentered>
             {supplication.transliteration}
-          </ContentText>
+          </Transliteration>
         )}
         <Chip
           icon={isReciting ? "pause" : "play-arrow"}
@@ -49,6 +49,5 @@ export function RevealedCard({ supplication }: { supplication: Supplication }): 
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 16 },
-  transliteration: { marginTop: 4 },
   listen: { alignSelf: "center", marginTop: 12 },
 });

@@ -98,7 +98,7 @@ export function SessionResults({ results, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  statusBar: { backgroundColor: HEADER_COLORS.defaultBackground },
+  statusBar: { marginBottom: -1, zIndex: 1, backgroundColor: HEADER_COLORS.defaultBackground },
   banner: {
     backgroundColor: HEADER_COLORS.defaultBackground,
     paddingHorizontal: SCREEN_MARGIN,

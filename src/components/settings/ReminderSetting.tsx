@@ -1,38 +1,29 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/src/components/ui/Button";
 import { Notice } from "@/src/components/ui/Notice";
-import { Row } from "@/src/components/ui/Row";
+import { SwitchRow } from "@/src/components/ui/SwitchRow";
 import { useServices } from "@/src/hooks/useServices";
 import { useSetting } from "@/src/hooks/useSetting";
-import { useColors, useTints } from "@/src/hooks/useTheme";
+import { useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
-import { HEADER_COLORS } from "@/src/theme/colors";
 
 export function ReminderSetting(): ReactElement {
   const { reminder, dependencies } = useServices();
   const { t } = useTranslation();
-  const colors = useColors();
   const tints = useTints();
   const isEnabled = useSetting("reminder");
   const isPermissionDenied = useStore(reminder.store, (state) => state.isPermissionDenied);
 
   return (
     <>
-      <Row
+      <SwitchRow
         title={t("reminder")}
         subtitle={t("reminderTime")}
-        trailing={
-          <Switch
-            aria-label={t("reminder")}
-            value={isEnabled}
-            onValueChange={(value) => reminder.setReminderEnabled(value)}
-            trackColor={{ false: colors.textMuted, true: colors.primary }}
-            thumbColor={HEADER_COLORS.text}
-          />
-        }
+        isOn={isEnabled}
+        onChange={(isOn) => reminder.setReminderEnabled(isOn)}
       />
       {isPermissionDenied && (
         <View style={styles.denied}>

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingVertical: 16 },
   paragraph: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   mask: { position: "absolute", top: "22%", bottom: "22%", left: 4, right: 4, borderRadius: 10 },
-  highlight: { position: "absolute", top: "8%", bottom: "8%", left: 2, right: 2, borderRadius: 10 },
+  highlight: { position: "absolute", top: "2%", bottom: "8%", left: 2, right: 2, borderRadius: 10 },
   hidden: { opacity: 0 },
 });

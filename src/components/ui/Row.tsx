@@ -82,6 +82,6 @@ export function SelectableRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: 12, flexDirection: "row", alignItems: "center", gap: 12 },
+  row: { minHeight: 56, paddingVertical: 8, flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1 },
 });

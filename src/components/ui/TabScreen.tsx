@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: {
     ...PADDED_COLUMN,
-    minHeight: 64,
+    minHeight: 60,
     paddingTop: 4,
     flexDirection: "row",
     alignItems: "center",

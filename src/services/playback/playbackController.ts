@@ -1,3 +1,4 @@
+import { createCatalogIndex } from "@/src/domain/catalogIndex";
 import { getIdAt } from "@/src/domain/playbackQueue";
 import { getPhraseRange, getTrackEndAction } from "@/src/domain/playbackRules";
 import type { SettingsStore } from "@/src/services/settingsStore";
@@ -41,6 +42,7 @@ export type PlaybackController = {
 
 export function createPlaybackController(options: Options): PlaybackController {
   const { catalog, settingsStore, appState } = options;
+  const { getSupplication } = createCatalogIndex(catalog);
   const store = createPlaybackStore(catalog, settingsStore.getState().last_page);
   /** Set outside the "queue" mode, with the queue's track and position to restore. */
   let excerpt: { queueTrack: Track | null; queuePositionMs: number; onEnd?: () => void } | null =
@@ -68,12 +70,6 @@ export function createPlaybackController(options: Options): PlaybackController {
     isInForeground = status === "active";
     if (!isPlaybackAllowed()) trackPlayer.pause();
   });
-
-  function getSupplication(id: number): Supplication {
-    const supplication = catalog.find((entry) => entry.id === id);
-    if (!supplication) throw new Error(`Unknown supplicationId: ${id}`);
-    return supplication;
-  }
 
   /** A range needs a JS timer to end, and Android suspends timers in the background. */
   function isPlaybackAllowed(): boolean {
