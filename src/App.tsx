@@ -1,3 +1,5 @@
+// Fast Refresh reruns the effect that disposes of the services, so it must remount the app.
+// @refresh reset
 import { Amiri_400Regular } from "@expo-google-fonts/amiri/400Regular";
 import { ReadexPro_400Regular } from "@expo-google-fonts/readex-pro/400Regular";
 import { ReadexPro_600SemiBold } from "@expo-google-fonts/readex-pro/600SemiBold";

@@ -40,7 +40,14 @@ export function ListenStep({
   const previousPhrase = supplication.phrases[phraseIndex - 1];
 
   return (
-    <TaskLayout footer={<Button label={t("continue")} onPress={onContinue} />}>
+    <TaskLayout
+      footer={
+        <>
+          <RepetitionControls supplication={supplication} phraseIndex={phraseIndex} />
+          <Button label={t("continue")} onPress={onContinue} />
+        </>
+      }
+    >
       {heading}
       <Card style={styles.card}>
         {previousPhrase && (
@@ -58,7 +65,6 @@ export function ListenStep({
           </ContentText>
         </View>
       </Card>
-      <RepetitionControls supplication={supplication} phraseIndex={phraseIndex} />
     </TaskLayout>
   );
 }

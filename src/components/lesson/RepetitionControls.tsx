@@ -48,39 +48,44 @@ export function RepetitionControls({ supplication, phraseIndex }: Props): ReactE
 
   return (
     <View style={styles.controls}>
-      <IconButton
-        icon={isRunning ? "pause" : "play-arrow"}
-        label={t(isRunning ? "pause" : "listen")}
-        size={80}
-        iconSize={44}
-        color={colors.surface}
-        backgroundColor={tint.accent}
-        onPress={toggleRunning}
-      />
+      <AppText variant="button" fontSize={15} isCentered>
+        {t(`repetition_${state.phase}`)}
+      </AppText>
       <View style={styles.countdown}>
         {state.phase === "repeating" && <PauseCountdown pauseMs={state.pauseMs} tint={tint} />}
       </View>
-      <View style={styles.status}>
-        <AppText variant="label" isCentered>
-          {t(`repetition_${state.phase}`)}
-        </AppText>
-        <AppText variant="caption" color={colors.textMuted} isCentered>
-          {t("repetitionCount", { position: state.repetitionNumber, total: REPETITION_COUNT })}
-        </AppText>
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <AppText variant="control" color={colors.textMuted} isCentered>
+            {t("repetitionCount", { position: state.repetitionNumber, total: REPETITION_COUNT })}
+          </AppText>
+        </View>
+        <IconButton
+          icon={isRunning ? "pause" : "play-arrow"}
+          label={t(isRunning ? "pause" : "listen")}
+          size={76}
+          iconSize={44}
+          color={colors.surface}
+          backgroundColor={tint.accent}
+          onPress={toggleRunning}
+        />
+        <View style={styles.side}>
+          <Chip
+            icon="speed"
+            label={isolateText(rateLabel)}
+            aria-label={`${t("speed")} ${rateLabel}`}
+            tint={isNormalRate ? undefined : tint}
+            onPress={cycleRate}
+          />
+        </View>
       </View>
-      <Chip
-        icon="speed"
-        label={`${t("speed")} ${isolateText(rateLabel)}`}
-        aria-label={`${t("speed")} ${rateLabel}`}
-        tint={isNormalRate ? undefined : tint}
-        onPress={cycleRate}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: 12, alignItems: "center", gap: 12 },
-  countdown: { width: 160, height: 6, borderRadius: 3 },
-  status: { alignSelf: "stretch" },
+  controls: { paddingBottom: 8, gap: 8 },
+  countdown: { alignSelf: "center", width: 160, height: 6, borderRadius: 3 },
+  row: { flexDirection: "row", alignItems: "center" },
+  side: { flex: 1, alignItems: "center" },
 });

@@ -78,7 +78,7 @@ export function TextSizeCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", alignItems: "center", marginVertical: -4 },
+  stepper: { flexDirection: "row", alignItems: "center" },
   size: { minWidth: 40 },
   sample: { paddingTop: 8, paddingBottom: 16 },
 });

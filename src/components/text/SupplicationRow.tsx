@@ -44,6 +44,13 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   text: { flex: 1 },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: 8 },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 4,
+  },
+  // The accessory moves below a title that would be narrower than this.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, use, useEffect, useRef } from "react";
+import { createContext, type ReactElement, use, useEffect, useRef, useState } from "react";
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -26,13 +26,14 @@ type Props = ScrollViewProps & {
 /** A vertical scroll view that keeps its active `ScrollTarget` visible. */
 export function AutoScrollView({
   yieldsToUser,
-  contentContainerStyle,
   children,
   ...scrollViewProps
 }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewportRef = useRef({ top: 0, height: 0 });
+  const scrollOffsetRef = useRef(0);
+  // State, so that the active target scrolls into view again when the height changes.
+  const [viewportHeight, setViewportHeight] = useState(0);
   const automaticScrollAtRef = useRef(-Infinity);
   const manualScrollAtRef = useRef(-Infinity);
   const isDraggingRef = useRef(false);
@@ -44,7 +45,8 @@ export function AutoScrollView({
     if (!contentRef.current || (yieldsToUser && isUserScrolling)) return;
 
     target.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const offset = calculateRevealOffset({ top, height }, viewportRef.current);
+      const viewport = { top: scrollOffsetRef.current, height: viewportHeight };
+      const offset = calculateRevealOffset({ top, height }, viewport);
       if (offset === null) return;
       automaticScrollAtRef.current = Date.now();
       scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
@@ -52,7 +54,7 @@ export function AutoScrollView({
   };
 
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    viewportRef.current.top = nativeEvent.contentOffset.y;
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
     if (isDraggingRef.current || Date.now() - automaticScrollAtRef.current > SCROLL_ANIMATION_MS) {
       manualScrollAtRef.current = Date.now();
     }
@@ -64,13 +66,13 @@ export function AutoScrollView({
       tabIndex={0}
       scrollEventThrottle={50}
       contentContainerStyle={styles.content}
-      onLayout={({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onScroll={handleScroll}
       onScrollBeginDrag={() => (isDraggingRef.current = true)}
       onScrollEndDrag={() => (isDraggingRef.current = false)}
       {...scrollViewProps}
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, contentContainerStyle]}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
         <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
@@ -86,12 +88,7 @@ export function ScrollTarget({
   const targetRef = useRef<View>(null);
 
   useEffect(() => {
-    if (!isActive) return;
-    // After one frame the scroll view has reported its height, also on the first render.
-    const frame = requestAnimationFrame(
-      () => targetRef.current && scrollIntoView?.(targetRef.current),
-    );
-    return () => cancelAnimationFrame(frame);
+    if (isActive && targetRef.current) scrollIntoView?.(targetRef.current);
   }, [isActive, scrollIntoView]);
 
   return <View ref={targetRef} collapsable={false} {...viewProps} />;
