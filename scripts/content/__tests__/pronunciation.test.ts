@@ -97,6 +97,7 @@ describe("proclitics", () => {
     ["لِلْمُؤْمِنِينَ", "li-l-muʾminīn"],
     ["لِلنَّاسِ", "li-n-nās"],
     ["لِمُحَمَّدٍ", "li-Muḥammad"],
+    ["لَمُنْقَلِبُونَ", "la-munqalibūn"],
   ]);
 
   test.each([
@@ -127,7 +128,8 @@ test.each([
   ["اللَّهُمَّ اغْفِرْ لِي", ["Allāhumma", "ighfir", "lī"]],
   ["فِي النَّارِ", ["fī", "an-nār"]],
   ["مُحَمَّدًا الْوَسِيلَةَ", ["Muḥammadan", "al-wasīlah"]],
-  ["اللَّهُمَّ أْجُرْنِي", ["Allāhumma", "uʾjurnī"]],
+  ["اللَّهُمَّ أْجُرْنِي", ["Allāhumma", "ūjurnī"]],
+  ["ثُمَّ ائْذَنْ", ["thumma", "īdhan"]],
 ])("the isolated forms of %s are %j", (text, expected) => {
   expect(pronounceText(text).map(({ isolated }) => transcribeWord(isolated))).toEqual(expected);
 });

@@ -1,4 +1,5 @@
-import { buildContent } from "../output";
+import { buildContent, checkContent } from "../output";
+import { ASSET_MAP_FILE } from "../paths";
 import { expectNormalizedRecitation, expectPhrasesAligned } from "./audioAssertions";
 import { createProject, ENTRY_FILE } from "./project";
 
@@ -45,6 +46,16 @@ test.each([
   expect(supplication).toEqual(compileRecording({}));
   expectNormalizedRecitation(project.resolvePath(RECITATION_FILE), supplication.recitation_ms);
   expectPhrasesAligned(project.resolvePath(RECITATION_FILE), supplication);
+});
+
+test("content:check fails when a recording is replaced and its labels are unchanged", () => {
+  const project = createProject(RECORDING_FILES);
+  project.generateAudio(WAV_FILE, createToneSource(0.3));
+  buildContent(project.directory);
+  expect(checkContent(project.directory)).toBe(1);
+
+  project.generateAudio(WAV_FILE, createToneSource(0.5), ["-y"]);
+  expect(() => checkContent(project.directory)).toThrow(`${ASSET_MAP_FILE}: differs`);
 });
 
 test.each([

@@ -39,8 +39,8 @@ export const FINAL_ROOT_HA = createStemPattern(
 /** Words whose connecting alif takes i although their first vowel is u. */
 export const CONNECTING_I_BEFORE_U = /^(?:smu|bnu|mruʾ|bnū|mšū|mḍū|qḍū|ʾtū)/;
 
-/** Stems before which an initial bi or li is a preposition. An unlisted stem gets no hyphen. */
-export const PREPOSITION_HOSTS = [
+/** Stems before which an initial bi, li or la is a proclitic. An unlisted stem gets no hyphen. */
+export const PROCLITIC_HOSTS = [
   ...PROPER_NAMES,
   "ʾasmāʿ",
   "ʿilm",
@@ -53,6 +53,7 @@ export const PREPOSITION_HOSTS = [
   "kitāb",
   "mā$",
   "muʿāfāt",
+  "munqalib",
   "niʿmat",
   "qudrat",
   "riḍā",

@@ -14,6 +14,11 @@ function shortenFinalVowel(phonemes: string): string {
   return phonemes.replace(/[āīū]$/, (vowel) => SHORT_VOWELS[vowel] ?? vowel);
 }
 
+/** A hamza with sukun cannot follow the connecting hamza, and lengthens its vowel instead. */
+function mergeInitialHamzas(phonemes: string): string {
+  return phonemes.replace(/^ʾuʾ(?![aiuāīū])/, "ʾū").replace(/^ʾiʾ(?![aiuāīū])/, "ʾī");
+}
+
 function getPausalForm({ phonemes, hasTanwin, hasTaMarbuta }: ParsedWord): string {
   if (hasTaMarbuta) return phonemes.replace(/t(?:[aiu]n?)?$/, "h");
   const withoutEnding = hasTanwin
@@ -62,7 +67,8 @@ export function pronouncePhrase<Word extends ParsedWord>(words: Word[]): (Word &
     const recitedForm = nextWord ? getLinkedForm(word, nextWord) : getPausalForm(word);
     const inPhrase = lightenLam((index === 0 ? onset : "") + recitedForm, previousPhonemes);
     previousPhonemes = inPhrase;
-    const isolated = onset + (nextWord ? lengthenPronounHa(word.phonemes) : recitedForm);
+    const unlinkedForm = nextWord ? lengthenPronounHa(word.phonemes) : recitedForm;
+    const isolated = mergeInitialHamzas(onset + unlinkedForm);
     return { ...word, inPhrase, isolated };
   });
 }

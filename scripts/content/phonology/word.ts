@@ -1,6 +1,6 @@
 import { ContentError } from "../errors";
 import { ALIF, isBare, LAM, type Letter, splitLetters, TA_MARBUTA } from "./letters";
-import { applyIrregularStems, CONNECTING_I_BEFORE_U, PREPOSITION_HOSTS } from "./lexicon";
+import { applyIrregularStems, CONNECTING_I_BEFORE_U, PROCLITIC_HOSTS } from "./lexicon";
 import { convertConnectedLetters, convertLetters, hasSilentFinalAlif } from "./spelling";
 
 export type ParsedWord = {
@@ -15,8 +15,8 @@ export type ParsedWord = {
 const PROCLITIC_SEQUENCE = /^(?:wa|fa)?(?:bi|li|ka|la|ta)?$/;
 const MAX_PROCLITIC_COUNT = 2;
 const CONJUNCTION_GLOSS = /^(?:(?:et|ni|mais)(?:[ ,]|$)|(?:alors|tandis) qu)/i;
-const PREPOSITION_BEFORE_HOST = new RegExp(
-  `(?<=^(?:wa-|fa-)?)(?:bi|li)(?=${PREPOSITION_HOSTS.join("|")})`,
+const PROCLITIC_BEFORE_HOST = new RegExp(
+  `(?<=^(?:wa-|fa-)?)(?:bi|li|la)(?=${PROCLITIC_HOSTS.join("|")})`,
 );
 
 /** Whether the letters begin with two consonants, or with the article before a connecting alif. */
@@ -53,7 +53,7 @@ function hyphenateProclitics(phonemes: string, gloss: string): string {
   const conjunction = CONJUNCTION_GLOSS.test(gloss)
     ? /^wa(?=[^-][aiuāīū])|^fa(?=ʾi)/
     : /^[wf]a(?=ʾi)/;
-  return phonemes.replace(conjunction, "$&-").replace(PREPOSITION_BEFORE_HOST, "$&-");
+  return phonemes.replace(conjunction, "$&-").replace(PROCLITIC_BEFORE_HOST, "$&-");
 }
 
 function getConnectingVowel(phonemes: string): ParsedWord["connectingVowel"] {

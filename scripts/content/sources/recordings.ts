@@ -1,3 +1,7 @@
+import { createHash } from "node:crypto";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
 import { z } from "zod";
 
 import type { Reciter, Timing } from "@/src/types/catalog";
@@ -11,6 +15,7 @@ import { bilingualSchema } from "./text";
 
 export type Recording = {
   audioFile: string;
+  audioSha256: string;
   labelFile: string;
   reciter: Reciter;
   /** One per phrase. */
@@ -60,7 +65,14 @@ function readRecording(rootDirectory: string, entry: Entry, files: RecordingFile
     );
   }
   const { reciter } = readYaml(rootDirectory, creditFile, creditSchema);
-  return { audioFile, labelFile, timings, reciter: { name_ar: reciter.ar, name_fr: reciter.fr } };
+  const audioBytes = readFileSync(path.join(rootDirectory, audioFile));
+  return {
+    audioFile,
+    audioSha256: createHash("sha256").update(audioBytes).digest("hex"),
+    labelFile,
+    timings,
+    reciter: { name_ar: reciter.ar, name_fr: reciter.fr },
+  };
 }
 
 /** The human recordings, by entry ID. */
