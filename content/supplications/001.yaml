@@ -34,8 +34,8 @@ phrases:
     fr: et préserve-nous du châtiment du Feu.
 explanation:
   ar: >-
-    أخبر أنس رضي الله عنه أن هذا كان أكثر دعاء النبي ﷺ. وهو على قصره يجمع خير الدارين، لأن لفظ
-    الحسنة يعم كل ما ينفع العبد فيهما. ثم يختم بطلب الوقاية من النار، إذ لا يتم نعيم إلا بالنجاة
+    أخبر أنس رضي الله عنه أن هذا كان أكثر دعاء النبي ﷺ. وهو على قِصَره يجمع خير الدارين، لأن لفظ
+    الحسنة يعمّ كل ما ينفع العبد فيهما. ثم يُختم بطلب الوقاية من النار، إذ لا يتمّ نعيم إلا بالنجاة
     منها. وكان أنس إذا أراد أن يدعو بدعوة واحدة دعا به، وإذا أطال الدعاء جعله فيه.
   fr: >-
     Anas rapporte que c’était l’invocation la plus fréquente du Prophète ﷺ. En quelques mots, elle
@@ -50,7 +50,8 @@ glossary:
       « Donne-nous ». La première voyelle est longue, ce qui distingue ce verbe de celui qui
       signifie « venir ».
   - term: حَسَنَةً
-    ar: كل خير ونعمة؛ فهي في الدنيا كالعافية والعلم النافع والرزق الطيب، وفي الآخرة المغفرة والجنة.
+    ar: >-
+      كل خير ونعمة؛ فهي في الدنيا كالعافية والعلم النافع والرزق الطيب، وفي الآخرة المغفرة والجنة.
     fr: >-
       Tout ce qui est bon : ici-bas, la santé, un savoir utile ou une subsistance honnête ; dans
       l’au-delà, le pardon et le Paradis.

@@ -23,13 +23,13 @@ phrases:
     fr: Ô Allah, je Te demande la guidée et la piété,
   - words:
       - وَالْعَفَافَ: et la chasteté
-      - وَالْغِنَى: et la richesse
-    fr: la chasteté et la richesse.
+      - وَالْغِنَى: et la richesse (de l’âme)
+    fr: la chasteté et la richesse de l’âme.
 explanation:
   ar: >-
     روى ابن مسعود رضي الله عنه أن النبي ﷺ كان يسأل ربه هذه الخصال الأربع. فبالهدى يعرف العبد الحق،
-    وبالتقى يعمل به. وبالعفاف يكف نفسه عما لا يحل، وبالغنى يستغني عما في أيدي الناس. فالأوليان صلاح
-    ما بينه وبين ربه، والأخريان صيانة لنفسه وكرامته بين الخلق.
+    وبالتقى يعمل به. وبالعفاف يكفّ نفسه عما لا يحلّ، وبالغنى يستغني عما في أيدي الناس. فالأُولَيان
+    صلاح ما بينه وبين ربه، والأُخرَيان صيانة لنفسه وكرامته بين الخلق.
   fr: >-
     Ibn Masoud rapporte que le Prophète ﷺ demandait ces quatre qualités. La guidée fait connaître la
     vérité, et la piété fait agir en accord avec elle. La chasteté retient devant ce qui n’est pas
@@ -46,10 +46,11 @@ glossary:
       La crainte respectueuse d’Allah, qui porte à faire ce qu’Il ordonne et à laisser ce qu’Il
       interdit.
   - term: وَالْعَفَافَ
-    ar: التنزه عما لا يحل، والكف عن سؤال الناس.
+    ar: التنزّه عما لا يحلّ، والكفّ عن سؤال الناس.
     fr: >-
       Plus large que la chasteté du corps : la retenue devant tout ce qui est illicite ou dégradant.
   - term: وَالْغِنَى
     ar: غنى النفس، والاستغناء عن الناس وعما في أيديهم.
     fr: >-
-      La richesse de l’âme : se contenter de ce que l’on a et ne pas dépendre des gens.
+      Littéralement « la richesse ». On l’entend ici de celle de l’âme : se contenter de ce que l’on
+      a et ne pas dépendre des gens.

@@ -27,9 +27,9 @@ phrases:
     fr: guide-moi, préserve-moi et accorde-moi ma subsistance.
 explanation:
   ar: >-
-    كان الرجل إذا أسلم علمه النبي ﷺ الصلاة، ثم أمره أن يدعو بهذه الكلمات. وهي خمسة مطالب: مغفرة لما
-    مضى، ورحمة وهداية لما يستقبل، وعافية ورزق تستقيم بهما الحياة. وفي رواية أنه ﷺ علمها، دون طلب
-    الهداية، رجلا سأله كيف يسأل ربه، وقال له: «فإن هؤلاء تجمع لك دنياك وآخرتك».
+    كان الرجل إذا أسلم علّمه النبي ﷺ الصلاة، ثم أمره أن يدعو بهذه الكلمات. وهي خمسة مطالب: مغفرة لما
+    مضى، ورحمة وهداية لما يُستقبَل، وعافية ورزق تستقيم بهما الحياة. وفي رواية أنه ﷺ علّمها، دون طلب
+    الهداية، رجلًا سأله كيف يسأل ربه، وقال له: «فإن هؤلاء تجمع لك دنياك وآخرتك».
   fr: >-
     Quand un homme embrassait l’islam, le Prophète ﷺ lui apprenait la prière, puis lui disait
     d’invoquer Allah par ces mots. Ils contiennent cinq demandes : le pardon pour le passé, la
@@ -39,11 +39,11 @@ explanation:
     l’au-delà.
 glossary:
   - term: اغْفِرْ
-    ar: استر ذنبي وتجاوز عنه، وأصل الغفر الستر.
+    ar: استر ذنبي وتجاوز عنه، وأصل الغَفْر السَّتر.
     fr: >-
       La racine signifie « couvrir » : Allah cache la faute et renonce à la punir.
   - term: وَعَافِنِي
-    ar: سلمني من الأمراض والبلايا في ديني وبدني.
+    ar: سلِّمني من الأمراض والبلايا في ديني وبدني.
     fr: Garde-moi sain et sauf, dans mon corps comme dans ma religion.
   - term: وَارْزُقْنِي
     ar: أعطني ما أنتفع به من قوت ومال وعلم.

@@ -27,9 +27,9 @@ phrases:
     fr: dirige nos cœurs pour qu’ils T’obéissent.
 explanation:
   ar: >-
-    القلب لا يدوم على حال، وأمره بيد الله يوجهه حيث يشاء. ولذلك نادى النبي ﷺ ربه بأنه مصرف القلوب،
-    ثم سأله أن يجعل تصريفها في طاعته. وفي ذلك اعتراف بأن العبد لا يقدر على الطاعة إلا بتوفيق الله،
-    فلا يغتر بعمله. وقد جاء الدعاء بصيغة الجمع، فيشمل الداعي وإخوانه.
+    القلب لا يدوم على حال، وأمره بيد الله يوجّهه حيث يشاء. ولذلك نادى النبي ﷺ ربه بأنه مصرِّف
+    القلوب، ثم سأله أن يجعل تصريفها في طاعته. وفي ذلك اعتراف بأن العبد لا يقدر على الطاعة إلا بتوفيق
+    الله، فلا يغترّ بعمله. وقد جاء الدعاء بصيغة الجمع، فيشمل الداعي وإخوانه.
   fr: >-
     Le cœur ne reste jamais dans le même état, et c’est Allah qui l’oriente. Le Prophète ﷺ L’appelle
     donc par ce pouvoir même, avant de Lui demander que chaque mouvement du cœur mène à Lui obéir.
@@ -37,8 +37,9 @@ explanation:
     est au pluriel : on la fait pour soi et pour les autres.
 glossary:
   - term: مُصَرِّفَ
-    ar: الذي يحول القلوب من حال إلى حال، وهو منادى حذف منه حرف النداء.
-    fr: Celui qui fait passer une chose d’un état ou d’une direction à l’autre, comme Il le veut.
+    ar: الذي يحوِّل القلوب من حال إلى حال، وهو منادًى حُذف منه حرف النداء.
+    fr: >-
+      Celui qui fait passer une chose d’un état ou d’une direction à l’autre, comme Il le veut.
   - term: عَلَى طَاعَتِكَ
     ar: أي اجعلها تنتقل من طاعة إلى طاعة ولا تخرج عنها.
     fr: >-

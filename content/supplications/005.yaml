@@ -61,8 +61,8 @@ phrases:
 explanation:
   ar: >-
     كان النبي ﷺ يسأل ربه في هذا الدعاء صلاح أمره كله. فبدأ بالدين لأنه الذي يحفظ على العبد سائر
-    شأنه، ثم ثنى بالدنيا التي يعيش فيها، ثم بالآخرة التي يصير إليها. ثم سأل أن يكون كل يوم من عمره
-    زيادة في الخير، وأن يكون الموت إذا جاء خلاصا من الشرور. وليس في ذلك تمن للموت، وإنما هو سؤال
+    شأنه، ثم ثنّى بالدنيا التي يعيش فيها، ثم بالآخرة التي يصير إليها. ثم سأل أن يكون كل يوم من عمره
+    زيادة في الخير، وأن يكون الموت إذا جاء خلاصًا من الشرور. وليس في ذلك تمنٍّ للموت، وإنما هو سؤال
     لحسن العاقبة.
   fr: >-
     Par ces mots, le Prophète ﷺ confiait à Allah l’existence entière. La religion vient en premier
@@ -71,10 +71,10 @@ explanation:
     mette fin à tout mal. Ce n’est pas souhaiter mourir, mais demander une bonne fin.
 glossary:
   - term: أَصْلِحْ
-    ar: اجعله صالحا مستقيما سالما من الفساد.
+    ar: اجعله صالحًا مستقيمًا سالمًا من الفساد.
     fr: Rendre une chose bonne et saine, en réparant ce qui y est abîmé.
   - term: عِصْمَةُ أَمْرِي
-    ar: ما أعتصم به ويحفظ علي شأني كله.
+    ar: ما أعتصم به ويحفظ عليّ شأني كله.
     fr: Ce à quoi je me tiens et qui protège de la ruine tout ce qui me concerne.
   - term: مَعَاشِي
     ar: عيشي وما تقوم به حياتي.

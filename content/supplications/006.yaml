@@ -21,9 +21,9 @@ phrases:
     fr: Ô Allah, guide-moi et fais-moi agir avec justesse.
 explanation:
   ar: >-
-    علم النبي ﷺ عليا رضي الله عنه هذا الدعاء، وليس فيه إلا طلبان. أولهما الهداية إلى الطريق الصحيح،
-    وثانيهما السداد، وهو إصابة الحق في القول والعمل. فقد يعرف المرء الطريق ثم يخطئ في السير فيه،
-    فاحتاج إلى الأمرين معا. وجاء في رواية أخرى بلفظ: «اللهم إني أسألك الهدى والسداد».
+    علّم النبي ﷺ عليًّا رضي الله عنه هذا الدعاء، وليس فيه إلا طلبان. أولهما الهداية إلى الطريق
+    الصحيح، وثانيهما السَّداد، وهو إصابة الحق في القول والعمل. فقد يعرف المرء الطريق ثم يخطئ في
+    السير فيه، فاحتاج إلى الأمرين معًا. وجاء في رواية أخرى بلفظ: «اللهم إني أسألك الهدى والسداد».
   fr: >-
     Le Prophète ﷺ a enseigné à Ali cette invocation, qui tient en deux demandes. La première est de
     trouver le bon chemin ; la seconde, de toucher juste dans ce que l’on dit et ce que l’on fait.
@@ -31,10 +31,10 @@ explanation:
     Allah, je Te demande la guidée et la justesse. »
 glossary:
   - term: اهْدِنِي
-    ar: دلني على الحق ووفقني إلى اتباعه.
+    ar: دُلّني على الحق ووفِّقني إلى اتباعه.
     fr: Montre-moi le bon chemin et conduis-moi, comme on guide un voyageur.
   - term: وَسَدِّدْنِي
-    ar: اجعلني مصيبا مستقيما في أموري، من تسديد السهم نحو الهدف.
+    ar: اجعلني مصيبًا مستقيمًا في أموري، من تسديد السهم نحو الهدف.
     fr: >-
       Le verbe se dit d’une flèche que l’on pointe droit sur sa cible : rends justes mes paroles et
       mes actes.

@@ -2,7 +2,7 @@ id: 7
 order: 7
 topic: refuge
 title:
-  ar: التعوذ من العجز والكسل والجبن
+  ar: التعوّذ من العجز والكسل والجبن
   fr: Incapacité, paresse et lâcheté
 source:
   book_number: 1474
@@ -46,9 +46,9 @@ phrases:
     fr: et je cherche refuge auprès de Toi contre l’épreuve de la vie et de la mort.
 explanation:
   ar: >-
-    كان النبي ﷺ يستعيذ بالله من خمس آفات تقعد بالإنسان عن الخير. فالعجز والهرم يسلبانه القدرة،
+    كان النبي ﷺ يستعيذ بالله من خمس آفات تَقعُد بالإنسان عن الخير. فالعجز والهرم يسلبانه القدرة،
     والكسل يسلبه الهمة، والجبن يمنعه أن ينفع بنفسه، والبخل يمنعه أن ينفع بماله. ثم استعاذ من عذاب
-    القبر، ومن الفتن التي تعرض للعبد في حياته وعند موته. وزادت رواية أخرى الاستعاذة من ثقل الديون
+    القبر، ومن الفتن التي تعرض للعبد في حياته وعند موته. وزادت رواية أخرى الاستعاذة من ثِقَل الديون
     وغلبة الرجال.
   fr: >-
     Le Prophète ﷺ demandait protection contre cinq maux qui empêchent de faire le bien. L’incapacité
@@ -64,12 +64,12 @@ glossary:
     ar: التثاقل عن الخير مع القدرة عليه.
     fr: Pouvoir agir sans en avoir la volonté.
   - term: وَالْهَرَمِ
-    ar: أقصى الكبر الذي تضعف معه القوة والعقل.
+    ar: أقصى الكِبَر الذي تضعف معه القوة والعقل.
     fr: >-
       L’extrême vieillesse, quand le corps et l’esprit déclinent, et non le simple fait de vivre
       longtemps.
   - term: فِتْنَةِ الْمَحْيَا وَالْمَمَاتِ
-    ar: ما يمتحن به العبد في حياته من الشهوات والشبهات، وعند احتضاره وفي قبره.
+    ar: ما يُمتحَن به العبد في حياته من الشهوات والشبهات، وعند احتضاره وفي قبره.
     fr: >-
       Ce qui met la foi à l’épreuve : les désirs et les doutes durant la vie, puis l’agonie et
       l’interrogatoire de la tombe.

@@ -2,7 +2,7 @@ id: 10
 order: 10
 topic: refuge
 title:
-  ar: شر ما عملت وما لم أعمل
+  ar: التعوّذ من شر الفعل والترك
   fr: Mes actes et mes omissions
 source:
   book_number: 1477
@@ -37,7 +37,7 @@ explanation:
   ar: >-
     أخبرت عائشة رضي الله عنها أن النبي ﷺ كان يقول هذه الكلمات في دعائه. شطرها الأول استعاذة من عواقب
     ما سبق من العمل، في الدنيا والآخرة. وشطرها الثاني استعاذة من شر ما لم يقع منه، كذنب قد يأتيه في
-    المستقبل أو خير قصر في فعله. فيلجأ العبد بها إلى ربه في فعله وتركه جميعا.
+    المستقبل أو خير قصّر في فعله. فيلجأ العبد بها إلى ربه في فعله وتركه جميعًا.
   fr: >-
     Aïcha rapporte que le Prophète ﷺ disait ces mots dans ses invocations. La première moitié
     demande d’être protégé des conséquences de ses actes passés, ici-bas et dans l’au-delà. La

@@ -2,7 +2,7 @@ id: 11
 order: 11
 topic: refuge
 title:
-  ar: التعوذ من زوال النعمة
+  ar: التعوّذ من زوال النعمة
   fr: Ne pas perdre les bienfaits
 source:
   book_number: 1478
@@ -22,7 +22,8 @@ phrases:
       - مِنْ: contre
       - زَوَالِ: la disparition
       - نِعْمَتِكَ،: de Ton bienfait
-    fr: Ô Allah, je cherche refuge auprès de Toi contre la disparition de Tes bienfaits,
+    fr: >-
+      Ô Allah, je cherche refuge auprès de Toi contre la disparition de Tes bienfaits,
   - words:
       - وَتَحَوُّلِ: et l’altération
       - عَافِيَتِكَ،: du bien-être que Tu accordes
@@ -34,12 +35,12 @@ phrases:
   - words:
       - وَجَمِيعِ: et toute
       - سَخَطِكَ: Ta colère
-    fr: et tout ce qui attire Ta colère.
+    fr: et toute forme de Ta colère.
 explanation:
   ar: >-
     ذكر ابن عمر رضي الله عنهما أن هذا كان من دعاء النبي ﷺ. وهو دعاء من يعلم أن ما به من نعمة وعافية
-    فمن الله، وأنه لا يدوم إلا بحفظه. وخص العقوبة المفاجئة بالذكر لأنها لا تترك لصاحبها مهلة للتوبة.
-    ثم عم في آخره، فاستعاذ من كل ما يسخط الله.
+    فمن الله، وأنه لا يدوم إلا بحفظه. وخصّ العقوبة المفاجئة بالذكر لأنها لا تترك لصاحبها مهلة
+    للتوبة. ثم عمّ في آخره، فاستعاذ من كل ما يُسخط الله.
   fr: >-
     Ibn Omar cite ces mots parmi les invocations du Prophète ﷺ. Ce sont ceux de quelqu’un qui sait
     que ses bienfaits et sa santé viennent d’Allah et ne durent que par Lui. La punition soudaine
@@ -47,14 +48,16 @@ explanation:
     les autres : être tenu à l’écart de tout ce qui déplaît à Allah.
 glossary:
   - term: زَوَالِ نِعْمَتِكَ
-    ar: ذهاب نعم الدين والدنيا، والمفرد هنا يعم النعم كلها.
-    fr: La perte des dons d’Allah, spirituels ou matériels. Le singulier arabe les désigne tous.
+    ar: ذهاب نعم الدين والدنيا، والمفرد هنا يعمّ النعم كلها.
+    fr: >-
+      La perte des dons d’Allah, spirituels ou matériels. Le singulier arabe les désigne tous.
   - term: وَتَحَوُّلِ عَافِيَتِكَ
-    ar: تبدل الصحة مرضا والسلامة بلاء.
+    ar: تبدُّل الصحة مرضًا والسلامة بلاءً.
     fr: Le passage de la santé à la maladie, ou de la sécurité au malheur.
   - term: وَفُجَاءَةِ نِقْمَتِكَ
     ar: مجيء عقوبتك بغتة من غير مقدمات.
     fr: Une sanction qui survient à l’improviste, sans signe avant-coureur.
   - term: سَخَطِكَ
     ar: غضبك، والمراد كل ما يؤدي إليه.
-    fr: Le contraire de Ton agrément, et par extension tout ce qui provoque Ta colère.
+    fr: >-
+      Le contraire de Ton agrément, et par extension tout ce qui provoque Ta colère.

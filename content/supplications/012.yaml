@@ -36,12 +36,12 @@ phrases:
       - تَقْوَاهَا،: sa piété
     fr: Ô Allah, accorde à mon âme sa piété
   - words:
-      - وَزَكِّهَا: et purifie-la
+      - وَزَكِّهَا،: et purifie-la
       - أَنْتَ: Tu es
       - خَيْرُ: le meilleur
       - مَنْ: qui
       - زَكَّاهَا،: la purifie
-    fr: et purifie-la, Tu es le meilleur pour la purifier.
+    fr: "et purifie-la : nul ne la purifie mieux que Toi."
   - words:
       - أَنْتَ: Tu es
       - وَلِيُّهَا: son Protecteur
@@ -81,9 +81,9 @@ phrases:
 explanation:
   ar: >-
     روى زيد بن أرقم رضي الله عنه هذا الدعاء عن النبي ﷺ، وهو ثلاثة مقاطع يبدأ كل منها بقوله «اللهم».
-    الأول استعاذة مما يعوق عن العمل ومن عذاب القبر. والثاني لب الدعاء، وفيه سؤال التقوى وطهارة النفس
-    ممن يملكها ويتولى أمرها. والثالث استعاذة من أربعة أشياء فقدت ثمرتها: علم بلا نفع، وقلب بلا خشوع،
-    ونفس بلا قناعة، ودعاء بلا إجابة.
+    الأول استعاذة مما يعوق عن العمل ومن عذاب القبر. والثاني لُبّ الدعاء، وفيه سؤال التقوى وطهارة
+    النفس ممن يملكها ويتولى أمرها. والثالث استعاذة من أربعة أشياء فقدت ثمرتها: علم بلا نفع، وقلب بلا
+    خشوع، ونفس بلا قناعة، ودعاء بلا إجابة.
   fr: >-
     Cette invocation du Prophète ﷺ, rapportée par Zayd ibn Arqam, compte trois parties qui
     commencent chacune par « Ô Allah ». La première demande protection contre ce qui empêche d’agir
@@ -96,7 +96,7 @@ glossary:
     ar: الشيخوخة التي يذهب معها النشاط والإدراك.
     fr: Le très grand âge, lorsqu’il ôte les forces et la lucidité.
   - term: وَزَكِّهَا
-    ar: طهرها من الذنوب ورديء الأخلاق، ونمها بالطاعة.
+    ar: طهِّرها من الذنوب ورديء الأخلاق، ونمِّها بالطاعة.
     fr: >-
       Le verbe signifie à la fois purifier et faire croître : ôte ses défauts et fais grandir ses
       qualités.
@@ -111,5 +111,5 @@ glossary:
     ar: يلين ويخضع لله ويسكن لذكره.
     fr: Se faire humble et s’apaiser devant Allah, à l’opposé du cœur endurci.
   - term: لَا تَشْبَعُ
-    ar: لا تقنع بما آتاها الله، ولا تكف عن الحرص.
+    ar: لا تقنع بما آتاها الله، ولا تكفّ عن الحرص.
     fr: Se dit d’une âme avide, qui veut toujours plus que ce qu’elle a reçu.

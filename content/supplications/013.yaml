@@ -2,7 +2,7 @@ id: 13
 order: 13
 topic: forgiveness
 title:
-  ar: لك أسلمت وبك آمنت
+  ar: التوسّل بالإسلام والإيمان والتوكّل
   fr: Soumission, foi et confiance
 source:
   book_number: 1480
@@ -38,16 +38,16 @@ phrases:
       - فَاغْفِرْ: pardonne donc
       - لِي: à moi
       - مَا: ce que
-      - قَدَّمْتُ: j’ai fait avant
+      - قَدَّمْتُ: j’ai fait plus tôt
       - وَمَا: et ce que
-      - أَخَّرْتُ،: j’ai fait après
-    fr: Pardonne-moi donc mes fautes passées et à venir,
+      - أَخَّرْتُ،: j’ai fait plus tard
+    fr: Pardonne-moi donc mes fautes anciennes et récentes,
   - words:
       - وَمَا: et ce que
       - أَسْرَرْتُ: j’ai fait en secret
       - وَمَا: et ce que
       - أَعْلَنْتُ،: j’ai fait au grand jour
-    fr: ce que j’ai fait en secret ou au grand jour.
+    fr: celles commises en secret ou au grand jour.
   - words:
       - أَنْتَ: Tu es
       - الْمُقَدِّمُ: Celui qui fait avancer
@@ -62,10 +62,10 @@ phrases:
     fr: il n’y a de divinité que Toi.
 explanation:
   ar: >-
-    روى ابن عباس رضي الله عنهما أن النبي ﷺ كان يقدم في هذا الدعاء ست جمل يعلن فيها انقياده لربه قبل
-    أن يسأله شيئا. وقد تقدم في كل منها ما يعود إلى الله على الفعل، ليفيد الاختصاص: لك وحدك أسلمت،
-    وبك وحدك آمنت. ثم توسل بذلك إلى طلب واحد، هو مغفرة الذنوب كلها. وختم بكلمة التوحيد، وزاد بعض
-    الرواة: «ولا حول ولا قوة إلا بالله».
+    روى ابن عباس رضي الله عنهما أن النبي ﷺ كان يقدّم في هذا الدعاء ست جُمَل يعلن فيها انقياده لربه
+    قبل أن يسأله شيئًا. وقد قُدِّم الجارّ والمجرور على الفعل في كل منها ليفيد الاختصاص: لك وحدك
+    أسلمت، وبك وحدك آمنت. ثم توسّل بذلك إلى طلب واحد، هو مغفرة الذنوب كلها. وختم بكلمة التوحيد، وزاد
+    بعض الرواة: «ولا حول ولا قوة إلا بالله».
   fr: >-
     Dans cette invocation rapportée par Ibn Abbas, le Prophète ﷺ déclare en six phrases son
     attachement à Allah avant de rien demander. Chacune place « Toi » avant le verbe, ce qui
@@ -85,10 +85,10 @@ glossary:
       C’est avec Ton aide et les preuves que Tu m’as données que je réponds à qui s’oppose à la
       vérité.
   - term: وَإِلَيْكَ حَاكَمْتُ
-    ar: جعلتك الحكم بيني وبين من خالفني.
+    ar: جعلتك الحَكَم بيني وبين من خالفني.
     fr: Dans tout différend, c’est Toi que je prends pour juge.
   - term: مَا قَدَّمْتُ وَمَا أَخَّرْتُ
-    ar: ما سبق من ذنوبي وما تأخر منها.
+    ar: "ما سبق من ذنوبي وما تأخّر منها، وقيل: ما مضى وما يأتي."
     fr: >-
       Littéralement « ce que j’ai avancé et ce que j’ai retardé » : toutes mes fautes, des premières
-      aux dernières.
+      aux dernières. On y inclut aussi les fautes à venir.

@@ -36,10 +36,10 @@ phrases:
     fr: et contre le mal de la richesse et de la pauvreté.
 explanation:
   ar: >-
-    روت عائشة رضي الله عنها أن النبي ﷺ كان يدعو بهذه الكلمات. فاستعاذ أولا من الفتنة التي تفضي إلى
+    روت عائشة رضي الله عنها أن النبي ﷺ كان يدعو بهذه الكلمات. فاستعاذ أولًا من الفتنة التي تفضي إلى
     النار، ثم من عذابها، فجمع بين السبب وعاقبته. ثم استعاذ من شر الغنى والفقر، لأن في كل منهما
-    امتحانا: فالغنى قد يطغي صاحبه، والفقر قد يحمله على السخط أو الكسب الحرام. والمستعاذ منه هنا هو
-    الشر الذي قد يصحب الحالين، فليس أحدهما مذموما لذاته.
+    امتحانًا: فالغنى قد يُطغي صاحبه، والفقر قد يحمله على السخط أو الكسب الحرام. والمستعاذ منه هنا هو
+    الشر الذي قد يصحب الحالين، فليس أحدهما مذمومًا لذاته.
   fr: >-
     Aïcha rapporte que le Prophète ﷺ invoquait Allah en ces termes. Il demande d’être protégé de
     l’épreuve qui mène au Feu, puis du châtiment lui-même : de la cause et de sa conséquence. Il
@@ -49,12 +49,12 @@ explanation:
 glossary:
   - term: فِتْنَةِ النَّارِ
     ar: >-
-      الفتنة التي تؤدي إلى دخول النار، وقيل: سؤال خزنتها توبيخا.
+      الفتنة التي تؤدي إلى دخول النار، وقيل: سؤال خَزَنتها توبيخًا.
     fr: >-
       L’épreuve qui conduit au Feu celui qui y succombe ; on y a vu aussi les reproches de ses
       gardiens.
   - term: شَرِّ الْغِنَى
-    ar: البطر والبخل وإنفاق المال في غير حقه.
+    ar: البَطَر والبخل وإنفاق المال في غير حقه.
     fr: L’arrogance, l’avarice et le mauvais usage de l’argent.
   - term: وَالْفَقْرِ
     ar: أي وشر الفقر، كالجزع والحسد وقلة الصبر.

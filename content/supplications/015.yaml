@@ -29,9 +29,9 @@ phrases:
     fr: contre les mœurs, les actes et les passions blâmables.
 explanation:
   ar: >-
-    نقل قطبة بن مالك رضي الله عنه هذه الاستعاذة عن النبي ﷺ. وهي تتناول ثلاثة جوانب من الإنسان: ما
-    طبع عليه من خلق، وما يصدر عنه من عمل، وما تميل إليه نفسه من هوى. ولما كان في كل منها حسن وقبيح،
-    خص المنكر منها بالاستعاذة. فمن دعا بها فقد سأل الله صلاح باطنه وظاهره معا.
+    نقل قُطبة بن مالك رضي الله عنه هذه الاستعاذة عن النبي ﷺ. وهي تتناول ثلاثة جوانب من الإنسان: ما
+    طُبع عليه من خُلُق، وما يصدر عنه من عمل، وما تميل إليه نفسه من هوًى. ولما كان في كل منها حَسَن
+    وقبيح، خُصّ المنكر منها بالاستعاذة. فمن دعا بها فقد سأل الله صلاح باطنه وظاهره معًا.
   fr: >-
     Qutba ibn Malik a transmis cette demande de protection du Prophète ﷺ. Elle porte sur trois
     aspects de la personne : son caractère, ses actes et ses penchants. Chacun peut être bon ou
@@ -44,7 +44,7 @@ glossary:
       Ce que la religion et une conscience saine réprouvent. Le mot porte sur les trois noms qui
       suivent.
   - term: الْأَخْلَاقِ
-    ar: الطباع والسجايا، ومن منكراتها الكبر والحسد.
+    ar: الطباع والسجايا، ومن منكراتها الكِبْر والحسد.
     fr: Les traits de caractère ; l’orgueil et l’envie sont parmi les mauvais.
   - term: وَالْأَهْوَاءِ
     ar: جمع هوى، وهو ميل النفس إلى ما تشتهيه من رغبة أو رأي.

@@ -42,13 +42,13 @@ phrases:
   - words:
       - وَمِنْ: et contre
       - شَرِّ: le mal
-      - مَنِيِّي: de mon désir charnel
+      - مَنِيِّي: de ma semence (mon désir charnel)
     fr: et contre le mal de mon désir charnel.
 explanation:
   ar: >-
-    طلب شكل بن حميد رضي الله عنه من النبي ﷺ أن يعلمه دعاء، فعلمه هذه الاستعاذة. وفيها خمسة أبواب
-    تدخل منها الذنوب: السمع والبصر واللسان والقلب والشهوة. وهي كلها نعم من الله، وإنما شرها أن
-    تستعمل فيما لا يرضيه. فالداعي هنا يستعيذ من شر يأتيه من نفسه، ويسأل ربه أن يحفظ عليه جوارحه.
+    طلب شَكَل بن حُمَيد رضي الله عنه من النبي ﷺ أن يعلّمه دعاءً، فعلّمه هذه الاستعاذة. وفيها خمسة
+    أبواب تدخل منها الذنوب: السمع والبصر واللسان والقلب والشهوة. وهي كلها نِعَم من الله، وإنما شرها
+    أن تُستعمل فيما لا يرضيه. فالداعي هنا يستعيذ من شر يأتيه من نفسه، ويسأل ربه أن يحفظ عليه جوارحه.
   fr: >-
     Shakal ibn Humayd demanda au Prophète ﷺ de lui apprendre une invocation, et il lui enseigna
     celle-ci. Elle passe en revue cinq voies par lesquelles on peut pécher : l’ouïe, la vue, la
@@ -56,15 +56,16 @@ explanation:
     l’on en fait. On demande donc ici à être protégé de soi-même.
 glossary:
   - term: شَرِّ سَمْعِي
-    ar: أن أستمع إلى ما لا يرضي الله، كالغيبة والباطل.
+    ar: أن أستمع إلى ما لا يرضي الله، كالغِيبة والباطل.
     fr: Prêter l’oreille à ce qui déplaît à Allah, comme la médisance.
   - term: شَرِّ قَلْبِي
-    ar: ما يضمره من اعتقاد فاسد أو حقد أو كبر.
+    ar: ما يضمره من اعتقاد فاسد أو حقد أو كِبْر.
     fr: >-
       Ce que le cœur peut abriter : croyance fausse, rancune ou orgueil.
   - term: مَنِيِّي
     ar: >-
-      المني ماء الشهوة، والمراد أن تغلبني الشهوة فأقع في الحرام. وهو بفتح الميم وتشديد الياء الأولى.
+      المَنِيّ ماء الشهوة، والمراد أن تغلبني الشهوة فأقع في الحرام. وهو بفتح الميم وتشديد الياء
+      الأولى.
     fr: >-
       Littéralement « ma semence » : le désir sexuel, quand il entraîne vers l’interdit. À ne pas
-      confondre avec « minni », qui veut dire « de moi ».
+      confondre avec « minnī », qui veut dire « de moi ».

@@ -2,7 +2,7 @@ id: 17
 order: 17
 topic: refuge
 title:
-  ar: التعوذ من سيئ الأسقام
+  ar: التعوّذ من سيئ الأسقام
   fr: Contre les maladies graves
 source:
   book_number: 1484
@@ -32,10 +32,10 @@ phrases:
     fr: et les maladies graves.
 explanation:
   ar: >-
-    روى أنس رضي الله عنه أن النبي ﷺ كان يستعيذ بالله من هذه الأمراض. فسمى ثلاثة منها يطول أمدها،
-    وتغير البدن أو تذهب بالعقل، وكثيرا ما كانت تعزل صاحبها عن الناس. ثم عم كل مرض شديد، فدخل فيه ما
-    عرف في زمانه وما لم يعرف. وليس في الدعاء عيب على من ابتلي بشيء منها، وإنما هو سؤال للعافية مما
-    يشق الصبر عليه.
+    روى أنس رضي الله عنه أن النبي ﷺ كان يستعيذ بالله من هذه الأمراض. فسمّى ثلاثة منها يطول أمدها،
+    وتغيّر البدن أو تذهب بالعقل، وكثيرًا ما كانت تعزل صاحبها عن الناس. ثم عمّ كل مرض شديد، فدخل فيه
+    ما عُرف في زمانه وما لم يُعرف. وليس في الدعاء عيب على من ابتُلي بشيء منها، وإنما هو سؤال للعافية
+    مما يشقّ الصبر عليه.
   fr: >-
     Anas rapporte que le Prophète ﷺ demandait à Allah de le protéger de ces maladies. Les trois
     qu’il nomme durent longtemps, marquent le corps ou atteignent la raison, et isolaient souvent
@@ -45,7 +45,8 @@ explanation:
 glossary:
   - term: الْبَرَصِ
     ar: داء يظهر منه بياض في الجلد.
-    fr: Une affection qui couvre la peau de taches blanches, parfois traduite par « lèpre blanche ».
+    fr: >-
+      Une affection qui couvre la peau de taches blanches, parfois traduite par « lèpre blanche ».
   - term: وَالْجُنُونِ
     ar: ذهاب العقل.
     fr: La perte de la raison.
@@ -53,5 +54,6 @@ glossary:
     ar: داء تتآكل منه الأعضاء وتتشوه.
     fr: La lèpre proprement dite, qui ronge et déforme les membres.
   - term: وَسَيِّئِ الْأَسْقَامِ
-    ar: الأمراض الشديدة أو المزمنة، والأسقام جمع سقم وهو المرض.
-    fr: Les maladies lourdes ou chroniques, par opposition aux maux légers et passagers.
+    ar: الأمراض الشديدة أو المزمنة، والأسقام جمع سَقَم وهو المرض.
+    fr: >-
+      Les maladies lourdes ou chroniques, par opposition aux maux légers et passagers.

@@ -2,7 +2,7 @@ id: 18
 order: 18
 topic: refuge
 title:
-  ar: التعوذ من الجوع والخيانة
+  ar: التعوّذ من الجوع والخيانة
   fr: Contre la faim et la trahison
 source:
   book_number: 1485
@@ -26,7 +26,7 @@ phrases:
       - فَإِنَّهُ: car elle est
       - بِئْسَ: une bien mauvaise
       - الضَّجِيعُ،: compagne de lit
-    fr: car c’est une bien mauvaise compagne de lit.
+    fr: car c’est une bien mauvaise compagne pour la nuit.
   - words:
       - وَأَعُوذُ: et je cherche refuge
       - بِكَ: auprès de Toi
@@ -40,10 +40,10 @@ phrases:
     fr: car c’est une bien mauvaise confidente.
 explanation:
   ar: >-
-    روى أبو هريرة رضي الله عنه أن النبي ﷺ كان يستعيذ من آفتين، إحداهما تضعف البدن والأخرى تفسد
-    الخلق. فالجوع يلازم صاحبه حتى في فراشه، فيمنعه النوم ويشغله عن العبادة. والخيانة تستتر في النفس
-    كما تستتر بطانة الثوب، فتضيع بها حقوق الله وحقوق الناس. ولذلك صور كلا منهما في صورة رفيق سوء لا
-    يفارق صاحبه.
+    روى أبو هريرة رضي الله عنه أن النبي ﷺ كان يستعيذ من آفتين، إحداهما تُضعف البدن والأخرى تُفسد
+    الخُلُق. فالجوع يلازم صاحبه حتى في فراشه، فيمنعه النوم ويشغله عن العبادة. والخيانة تستتر في
+    النفس كما تستتر بطانة الثوب، فتضيع بها حقوق الله وحقوق الناس. ولذلك صوّر كلًّا منهما في صورة
+    رفيق سوء لا يفارق صاحبه.
   fr: >-
     Abu Hurayra rapporte que le Prophète ﷺ cherchait refuge contre deux maux, dont l’un affaiblit le
     corps et l’autre corrompt le caractère. La faim suit celui qu’elle tient jusque dans son lit, le
@@ -52,12 +52,13 @@ explanation:
     dépeintes comme une mauvaise compagnie dont on ne se défait pas.
 glossary:
   - term: بِئْسَ
-    ar: فعل للذم، يقابله «نعم» في المدح.
+    ar: فعل للذم، يقابله «نِعْمَ» في المدح.
     fr: >-
       Verbe de blâme qui signifie « quel mauvais… ! ». Il revient au féminin dans la seconde phrase.
   - term: الضَّجِيعُ
     ar: من يشارك المرء فراشه ويلازمه فيه.
-    fr: Celui qui partage la couche de quelqu’un ; ici, la faim qui empêche de dormir.
+    fr: >-
+      Celui qui partage la couche de quelqu’un ; ici, la faim qui empêche de dormir.
   - term: الْخِيَانَةِ
     ar: ضد الأمانة، وهي نقض العهد في السر.
     fr: >-

@@ -20,7 +20,8 @@ phrases:
       - بِحَلَالِكَ: par ce que Tu as permis
       - عَنْ: pour me passer de
       - حَرَامِكَ،: ce que Tu as interdit
-    fr: Ô Allah, accorde-moi assez de ce que Tu as permis pour me passer de ce que Tu as interdit,
+    fr: >-
+      Ô Allah, accorde-moi assez de ce que Tu as permis pour me passer de ce que Tu as interdit,
   - words:
       - وَأَغْنِنِي: et enrichis-moi
       - بِفَضْلِكَ: par Ta grâce
@@ -29,10 +30,10 @@ phrases:
     fr: et, par Ta grâce, rends-moi indépendant de tout autre que Toi.
 explanation:
   ar: >-
-    جاء إلى علي رضي الله عنه عبد مكاتب عجز عن أداء المال الذي يعتق به، فسأله العون. فعلمه علي هذه
-    الكلمات التي تعلمها من النبي ﷺ، وأخبره أنه لو كان عليه مثل جبل دينا لأداه الله عنه. وفيها سؤال
-    الكفاية من الحلال، حتى لا تدفع الحاجة صاحبها إلى الحرام. وفيها سؤال الغنى بفضل الله، حتى لا يذل
-    لأحد من الخلق.
+    جاء إلى عليّ رضي الله عنه عبد مُكاتَب عجز عن أداء المال الذي يُعتَق به، فسأله العون. فعلّمه عليّ
+    هذه الكلمات التي تعلّمها من النبي ﷺ، وأخبره أنه لو كان عليه مثل جبل دَينًا لأدّاه الله عنه.
+    وفيها سؤال الكفاية من الحلال، حتى لا تدفع الحاجة صاحبها إلى الحرام. وفيها سؤال الغنى بفضل الله،
+    حتى لا يَذِلّ لأحد من الخلق.
   fr: >-
     Un esclave qui ne parvenait plus à payer le prix convenu de sa liberté vint demander de l’aide à
     Ali. Celui-ci lui apprit ces mots, qu’il tenait du Prophète ﷺ, en lui disant que, sa dette
@@ -41,7 +42,7 @@ explanation:
     dépendre que de la grâce d’Allah, sans avoir à s’abaisser devant personne.
 glossary:
   - term: اكْفِنِي
-    ar: أعطني ما يكفيني ويسد حاجتي.
+    ar: أعطني ما يكفيني ويسدّ حاجتي.
     fr: Donne-moi ce qui suffit à couvrir mes besoins.
   - term: بِحَلَالِكَ
     ar: بما أحللته من الرزق والكسب.
@@ -50,7 +51,7 @@ glossary:
     ar: بعطائك وإحسانك.
     fr: Par Ta générosité, qui donne au-delà de ce que l’on mérite.
   - term: عَمَّنْ سِوَاكَ
-    ar: عن كل أحد غيرك، و«عمن» أصلها «عن من».
+    ar: عن كل أحد غيرك، و«عمَّن» أصلها «عَنْ مَنْ».
     fr: >-
-      « De tout autre que Toi ». Le premier mot est la contraction de « an » (de) et de « man »
+      « De tout autre que Toi ». Le premier mot est la contraction de « ʿan » (de) et de « man »
       (quiconque).

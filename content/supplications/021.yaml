@@ -51,8 +51,8 @@ explanation:
   ar: >-
     أخبر ابن عباس رضي الله عنهما أن النبي ﷺ كان يقول هذه الكلمات عند الكرب، وهو الغم الشديد. وليس
     فيها طلب صريح، وإنما هي توحيد وثناء، والثناء على الكريم تعريض بسؤاله. تتكرر فيها كلمة التوحيد في
-    ثلاث جمل، ومعها ذكر عظمة الله وحلمه وربوبيته لأعظم المخلوقات. فينصرف قلب المكروب عن همه إلى من
-    بيده تفريجه.
+    ثلاث جُمَل، ومعها ذكر عظمة الله وحِلمه وربوبيته لأعظم المخلوقات. فينصرف قلب المكروب عن همّه إلى
+    من بيده تفريجه.
   fr: >-
     Ibn Abbas rapporte que le Prophète ﷺ disait ces mots dans les moments de détresse. Ils ne
     contiennent aucune demande explicite : louer Celui qui peut tout est déjà une façon de L’appeler
@@ -69,7 +69,7 @@ glossary:
     fr: >-
       Nom d’Allah : Celui qui patiente et ne se hâte pas de punir alors qu’Il le pourrait.
   - term: الْعَرْشِ
-    ar: أعظم المخلوقات وأعلاها، وأصله في اللغة سرير الملك.
+    ar: أعظم المخلوقات وأعلاها، وأصله في اللغة سرير المَلِك.
     fr: Le Trône, la plus grande et la plus haute des choses créées.
   - term: الْكَرِيمِ
     ar: الشريف الحسن، وهو هنا صفة للعرش.

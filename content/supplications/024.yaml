@@ -28,9 +28,9 @@ phrases:
     fr: alors efface les miennes.
 explanation:
   ar: >-
-    سألت عائشة رضي الله عنها النبي ﷺ عما تقوله إن علمت أي ليلة هي ليلة القدر، فعلمها هذا الدعاء.
-    فاختار لها في تلك الليلة العظيمة طلبا واحدا، هو العفو. وقدم بين يديه الثناء على الله بأنه عفو
-    وأنه يحب العفو، فالداعي يسأل ربه ما يحب سبحانه أن يعطيه.
+    سألت عائشة رضي الله عنها النبي ﷺ عما تقوله إن علمتْ أيّ ليلة هي ليلة القدر، فعلّمها هذا الدعاء.
+    فاختار لها في تلك الليلة العظيمة طلبًا واحدًا، هو العفو. وقدّم بين يديه الثناء على الله بأنه
+    عَفُوّ وأنه يحب العَفْو، فالداعي يسأل ربه ما يحب سبحانه أن يعطيه.
   fr: >-
     Aïcha demanda au Prophète ﷺ ce qu’elle devrait dire si elle savait quelle nuit est la nuit du
     Destin (Laylat al-Qadr), et il lui apprit ces mots. Pour cette nuit si précieuse, il ne retint
@@ -47,5 +47,5 @@ glossary:
       Le pardon qui ne laisse rien subsister. La racine se dit du vent qui efface des traces sur le
       sable.
   - term: فَاعْفُ عَنِّي
-    ar: فتجاوز عني وامح ذنوبي.
+    ar: فتجاوز عني وامحُ ذنوبي.
     fr: « Pardonne-moi donc », sans plus me tenir compte de ce que j’ai fait.

@@ -34,9 +34,9 @@ phrases:
     fr: Je Te demande pardon et je reviens à Toi, repentant.
 explanation:
   ar: >-
-    يقال هذا الذكر قبل القيام من المجلس. فقد أخبر النبي ﷺ أن من جلس في مجلس فكثر فيه لغطه، أي كلامه
-    الذي لا نفع فيه، ثم قاله قبل أن يقوم، غفر له ما كان في مجلسه ذلك. ولهذا عرف بكفارة المجلس. وهو
-    يجمع التسبيح والحمد والتوحيد والاستغفار، فيكون آخر كلام الجالس ذكرا لله.
+    يُقال هذا الذكر قبل القيام من المجلس. فقد أخبر النبي ﷺ أن من جلس في مجلس فكثُر فيه لَغَطُه، أي
+    كلامه الذي لا نفع فيه، ثم قاله قبل أن يقوم، غُفر له ما كان في مجلسه ذلك. ولهذا عُرف بكفّارة
+    المجلس. وهو يجمع التسبيح والحمد والتوحيد والاستغفار، فيكون آخر كلام الجالس ذكرًا لله.
   fr: >-
     Ces mots se disent avant de se lever d’une assemblée. Le Prophète ﷺ a annoncé que celui qui y a
     tenu beaucoup de propos futiles, puis les prononce avant de partir, se voit pardonner ce qui s’y
@@ -45,14 +45,14 @@ explanation:
     s’achève sur le rappel d’Allah.
 glossary:
   - term: سُبْحَانَكَ
-    ar: أنزهك عن كل نقص وعيب.
+    ar: أنزّهك عن كل نقص وعيب.
     fr: Je Te déclare exempt de tout défaut et de toute imperfection.
   - term: وَبِحَمْدِكَ
-    ar: أي أسبحك حامدا لك.
+    ar: أي أسبّحك حامدًا لك.
     fr: >-
       Littéralement « et par Ta louange » : je Te glorifie tout en Te louant.
   - term: وَأَتُوبُ إِلَيْكَ
-    ar: أرجع إليك نادما على الذنب عازما على تركه.
+    ar: أرجع إليك نادمًا على الذنب عازمًا على تركه.
     fr: Je reviens à Toi en regrettant ma faute, décidé à ne pas la refaire.
 explanation_audio:
   url: https://files.zadapps.info/binbaz.org.sa/fatawa/nour_3la_aldarb/nour_830/nour_83003.mp3

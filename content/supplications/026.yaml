@@ -49,21 +49,22 @@ phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
       - إِنْ: si
-      - كُنْتَ: Tu (auxiliaire)
+      - كُنْتَ: Tu es (auxiliaire)
       - تَعْلَمُ: Tu sais
       - أَنَّ: que
       - هَذَا: cette
       - الْأَمْرَ: affaire
+    fr: Ô Allah, si Tu sais que cette affaire
+  - words:
       - خَيْرٌ: est un bien
       - لِي: pour moi
-    fr: Ô Allah, si Tu sais que cette affaire est un bien pour moi
-  - words:
       - فِي: dans
       - دِينِي: ma religion
       - وَمَعَاشِي: et ma vie d’ici-bas
       - وَعَاقِبَةِ: et l’issue
       - أَمْرِي،: de ma destinée
-    fr: dans ma religion, ma vie d’ici-bas et l’issue de ma destinée,
+    fr: >-
+      est un bien pour moi dans ma religion, ma vie d’ici-bas et l’issue de ma destinée,
   - words:
       - فَاقْدُرْهُ: alors destine-la
       - لِي: à moi
@@ -78,21 +79,22 @@ phrases:
     fr: puis bénis-la pour moi.
   - words:
       - وَإِنْ: et si
-      - كُنْتَ: Tu (auxiliaire)
+      - كُنْتَ: Tu es (auxiliaire)
       - تَعْلَمُ: Tu sais
       - أَنَّ: que
       - هَذَا: cette
       - الْأَمْرَ: affaire
+    fr: Et si Tu sais que cette affaire
+  - words:
       - شَرٌّ: est un mal
       - لِي: pour moi
-    fr: Et si Tu sais que cette affaire est un mal pour moi
-  - words:
       - فِي: dans
       - دِينِي: ma religion
       - وَمَعَاشِي: et ma vie d’ici-bas
       - وَعَاقِبَةِ: et l’issue
       - أَمْرِي،: de ma destinée
-    fr: dans ma religion, ma vie d’ici-bas et l’issue de ma destinée,
+    fr: >-
+      est un mal pour moi dans ma religion, ma vie d’ici-bas et l’issue de ma destinée,
   - words:
       - فَاصْرِفْهُ: alors détourne-la
       - عَنِّي: de moi
@@ -113,23 +115,24 @@ phrases:
     fr: puis fais que j’en sois satisfait.
 explanation:
   ar: >-
-    أخبر جابر رضي الله عنه أن النبي ﷺ كان يعلمهم الاستخارة في الأمور كلها كما يعلمهم السورة من
-    القرآن. وأرشد ﷺ من هم بأمر إلى أن يصلي ركعتين من غير الفريضة، ثم يقول هذا الدعاء. ويسمي الداعي
-    حاجته عند قوله «هذا الأمر» في الموضعين، فيذكر السفر أو الزواج أو العمل الذي يريده. وهو في ذلك
-    يعترف بقصور علمه وقدرته، ويفوض الاختيار إلى ربه. ثم يسأله الرضا بما قدر له، سواء تم الأمر أم صرف
-    عنه.
+    أخبر جابر رضي الله عنه أن النبي ﷺ كان يعلّمهم الاستخارة في الأمور كلها كما يعلّمهم السورة من
+    القرآن. وأرشد ﷺ مَن همّ بأمر إلى أن يصلي ركعتين من غير الفريضة، ثم يقول هذا الدعاء. ويسمّي
+    الداعي حاجته عند قوله «هذا الأمر» في الموضعين، فيذكر السفر أو الزواج أو العمل الذي يريده. وهو في
+    ذلك يعترف بقصور علمه وقدرته، ويفوّض الاختيار إلى ربه. ثم يسأله الرضا بما قُدّر له، سواء تمّ
+    الأمر أم صُرف عنه.
   fr: >-
     Jabir rapporte que le Prophète ﷺ leur enseignait l’istikhara, la demande du meilleur choix, pour
     toute affaire, comme il leur enseignait une sourate du Coran. Selon le hadith, celui qui
-    envisage un projet prie deux rakas (unités de prière) en dehors des prières obligatoires, puis
-    dit cette invocation. Aux mots « cette affaire », qui reviennent deux fois, il nomme son
+    envisage un projet accomplit deux unités de prière (rakʿa) en dehors des prières obligatoires,
+    puis dit cette invocation. Aux mots « cette affaire », qui reviennent deux fois, il nomme son
     besoin : tel voyage, tel mariage, tel travail. Il reconnaît ainsi les limites de son savoir et
     de ses forces, et laisse le choix à Allah. Il demande enfin d’être satisfait de l’issue, que le
     projet aboutisse ou non.
 glossary:
   - term: أَسْتَخِيرُكَ
     ar: أطلب منك أن تختار لي خير الأمرين.
-    fr: Je Te demande de choisir pour moi le meilleur parti. De ce verbe vient le mot « istikhara ».
+    fr: >-
+      Je Te demande de choisir pour moi le meilleur parti. De ce verbe vient le mot « istikhara ».
   - term: وَأَسْتَقْدِرُكَ
     ar: أطلب منك أن تجعل لي قدرة عليه.
     fr: Je Te demande la force et les moyens de l’accomplir.
@@ -137,7 +140,7 @@ glossary:
     ar: المحيط علمه بكل ما غاب عن الخلق.
     fr: Celui qui sait tout ce qui échappe aux créatures, y compris l’avenir.
   - term: هَذَا الْأَمْرَ
-    ar: الشأن الذي تستخير فيه، وهنا تسمي حاجتك.
+    ar: الشأن الذي تستخير فيه، وهنا تسمّي حاجتك.
     fr: >-
       Le projet sur lequel porte la demande : c’est ici qu’on le nomme.
   - term: وَعَاقِبَةِ أَمْرِي

@@ -22,7 +22,7 @@ phrases:
       - خَشْيَتِكَ: la crainte de Toi
     fr: Ô Allah, accorde-nous une part de crainte envers Toi
   - words:
-      - مَا: ce que
+      - مَا: ce par quoi
       - تَحُولُ: Tu fais obstacle
       - بِهِ: par cela
       - بَيْنَنَا: entre nous
@@ -32,7 +32,7 @@ phrases:
   - words:
       - وَمِنْ: et de
       - طَاعَتِكَ: l’obéissance envers Toi
-      - مَا: ce que
+      - مَا: ce par quoi
       - تُبَلِّغُنَا: Tu nous fais atteindre
       - بِهِ: par cela
       - جَنَّتَكَ،: Ton Paradis
@@ -41,26 +41,26 @@ phrases:
   - words:
       - وَمِنَ: et de
       - الْيَقِينِ: la certitude
-      - مَا: ce que
+    fr: et une part de certitude
+  - words:
+      - مَا: ce par quoi
       - تُهَوِّنُ: Tu allèges
       - بِهِ: par cela
       - عَلَيْنَا: pour nous
       - مَصَائِبَ: les malheurs
       - الدُّنْيَا.: d’ici-bas
-    fr: >-
-      et une part de certitude par laquelle Tu nous allèges les malheurs
-      d’ici-bas.
+    fr: par laquelle Tu nous allèges les malheurs d’ici-bas.
   - words:
       - اللَّهُمَّ: Ô Allah
-      - مَتِّعْنَا: fais-nous jouir
+      - مَتِّعْنَا: laisse-nous profiter
       - بِأَسْمَاعِنَا: de notre ouïe
       - وَأَبْصَارِنَا: et de notre vue
       - وَقُوَّتِنَا: et de notre force
       - مَا: tant que
       - أَحْيَيْتَنَا،: Tu nous fais vivre
     fr: >-
-      Ô Allah, fais-nous jouir de notre ouïe, de notre vue et de notre force
-      tant que Tu nous gardes en vie,
+      Ô Allah, laisse-nous profiter de notre ouïe, de notre vue et de notre force tant que Tu nous
+      gardes en vie,
   - words:
       - وَاجْعَلْهُ: et fais de cela
       - الْوَارِثَ: l’héritier
@@ -108,53 +108,45 @@ phrases:
     fr: et ne donne pas pouvoir sur nous à qui n’a pas pitié de nous.
 explanation:
   ar: >-
-    أخبر ابن عمر أن النبي ﷺ قلما كان يقوم من مجلس حتى يدعو بهذه الدعوات. تبدأ
-    بثلاثة مطالب لكل منها ثمرته: خشية تحجز عن المعصية، وطاعة توصل إلى الجنة،
-    ويقين تخف معه المصائب. ثم يسأل الداعي بقاء سمعه وبصره وقوته ما عاش، والنصر
-    على من ظلمه وعاداه. وفي آخرها يسأل أن يسلم له دينه إذا أصيب في غيره، وألا
-    تستولي الدنيا على همه وعلمه، وألا يتسلط عليه من لا يرحمه. وقد جاءت كلها
-    بصيغة الجمع، فيدخل فيها الداعي ومن معه.
+    أخبر ابن عمر رضي الله عنهما أن النبي ﷺ قلّما كان يقوم من مجلس حتى يدعو بهذه الدعوات. تبدأ بثلاثة
+    مطالب لكل منها ثمرته: خشية تحجز عن المعصية، وطاعة توصل إلى الجنة، ويقين تخفّ معه المصائب. ثم
+    يسأل الداعي بقاء سمعه وبصره وقوته ما عاش، والنصر على من ظلمه وعاداه. وفي آخرها يسأل أن يَسلَم له
+    دينه إذا أُصيب في غيره، وألّا تستولي الدنيا على همّه وعلمه، وألّا يتسلط عليه من لا يرحمه. وقد
+    جاءت كلها بصيغة الجمع، فيدخل فيها الداعي ومن معه.
   fr: >-
-    Ibn Omar rapporte que le Prophète ﷺ quittait rarement une assemblée sans
-    avoir prononcé ces invocations. Elles s’ouvrent sur trois demandes, chacune
-    avec son fruit : une crainte qui retient de pécher, une obéissance qui
-    conduit au Paradis et une certitude qui rend les malheurs plus légers. On
-    demande ensuite de garder l’ouïe, la vue et la force toute sa vie, et d’être
-    secouru face à l’injustice et à l’hostilité. On demande enfin que la
-    religion reste sauve quoi qu’il arrive, que l’ici-bas n’occupe pas toutes
-    nos pensées et que nul être sans pitié ne nous domine. Tout y est dit au
-    pluriel, si bien que l’on prie aussi pour ceux qui nous entourent.
+    Ibn Omar rapporte que le Prophète ﷺ quittait rarement une assemblée sans avoir prononcé ces
+    invocations. Elles s’ouvrent sur trois demandes, chacune avec son fruit : une crainte qui
+    retient de pécher, une obéissance qui conduit au Paradis et une certitude qui rend les malheurs
+    plus légers. On demande ensuite de garder l’ouïe, la vue et la force toute sa vie, et d’être
+    secouru face à l’injustice et à l’hostilité. On demande enfin que la religion reste sauve quoi
+    qu’il arrive, que l’ici-bas n’occupe pas toutes nos pensées et que nul être sans pitié ne nous
+    domine. Tout y est dit au pluriel, si bien que l’on prie aussi pour ceux qui nous entourent.
 glossary:
   - term: اقْسِمْ
-    ar: اجعل لنا قسما، أي نصيبا، وليس من القسم بمعنى اليمين.
+    ar: اجعل لنا قِسْمًا، أي نصيبًا، وليس من القَسَم بمعنى اليمين.
     fr: >-
-      « Donne en partage » : le verbe évoque la part attribuée à chacun, et non
-      le serment.
+      « Donne en partage » : le verbe évoque la part attribuée à chacun, et non le serment.
   - term: تَحُولُ
     ar: "تحجز وتمنع؛ يقال: حال بين الشيئين إذا فصل بينهما."
     fr: S’interposer entre deux choses, comme une barrière.
   - term: الْيَقِينِ
     ar: الإيمان الراسخ الذي لا شك معه، ومنه الثقة بقضاء الله وحكمته.
     fr: >-
-      Une foi que le doute n’ébranle pas, et qui fait confiance au décret
-      d’Allah.
+      Une foi que le doute n’ébranle pas, et qui fait confiance au décret d’Allah.
   - term: الْوَارِثَ
     ar: >-
-      الباقي؛ أي أبق هذه الحواس والقوة سليمة إلى الموت، كما يبقى الوارث بعد
-      مورثه.
+      الباقي؛ أي أبقِ هذه الحواس والقوة سليمة إلى الموت، كما يبقى الوارث بعد مورِّثه.
     fr: >-
-      Littéralement « l’héritier », celui qui reste en dernier : que ces
-      facultés demeurent intactes jusqu’à la mort.
+      Littéralement « l’héritier », celui qui reste en dernier : que ces facultés demeurent intactes
+      jusqu’à la mort.
   - term: ثَأْرَنَا
-    ar: طلبنا لحقنا؛ أي اجعله مقصورا على الظالم فلا نتعدى إلى غيره.
+    ar: طلبنا لحقنا؛ أي اجعله مقصورًا على الظالم فلا نتعدى إلى غيره.
     fr: >-
-      La réparation que l’on réclame : qu’elle ne vise que l’auteur du tort,
-      jamais un innocent.
+      La réparation que l’on réclame : qu’elle ne vise que l’auteur du tort, jamais un innocent.
   - term: مَبْلَغَ عِلْمِنَا
     ar: غايته ومنتهاه، بحيث لا نعلم إلا أمور الدنيا ولا نفكر إلا فيها.
     fr: >-
-      Le point où s’arrête notre savoir, si nous ne connaissions que les
-      affaires d’ici-bas.
+      Le point où s’arrête notre savoir, si nous ne connaissions que les affaires d’ici-bas.
 explanation_audio:
   url: https://files.zadapps.info/binbaz.org.sa/fatawa/nour_3la_aldarb/nour_522/52204.mp3
   speaker:

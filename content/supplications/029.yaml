@@ -3,7 +3,7 @@ order: 29
 topic: prayer
 title:
   ar: عند سماع الأذان
-  fr: Lors de l’appel à la prière
+  fr: En entendant l’appel à la prière
 source:
   book_number: 1039
   narrator:
@@ -29,8 +29,8 @@ phrases:
       - آتِ: accorde
       - مُحَمَّدًا: à Muhammad
       - الْوَسِيلَةَ: la place éminente
-      - وَالْفَضِيلَةَ،: et la précellence
-    fr: accorde à Muhammad la place éminente et la précellence,
+      - وَالْفَضِيلَةَ،: et l’excellence
+    fr: accorde à Muhammad la place éminente et l’excellence,
   - words:
       - وَابْعَثْهُ: et ressuscite-le
       - مَقَامًا: à un rang
@@ -40,32 +40,28 @@ phrases:
     fr: et ressuscite-le au rang digne de louange que Tu lui as promis.
 explanation:
   ar: >-
-    يقول المسلم هذا الدعاء حين يسمع النداء إلى الصلاة. وهو لا يسأل فيه شيئا
-    لنفسه، بل يسأل للنبي ﷺ أعلى المنازل والمقام الذي وعده الله إياه، وفاء لمن
-    تعلم منه الصلاة. وقد أخبر النبي ﷺ في حديث جابر أن من قاله حلت له شفاعته يوم
-    القيامة.
+    يقول المسلم هذا الدعاء حين يسمع النداء إلى الصلاة. وهو لا يسأل فيه شيئًا لنفسه، بل يسأل للنبي ﷺ
+    أعلى المنازل والمقام الذي وعده الله إياه. وقد أخبر النبي ﷺ في حديث جابر رضي الله عنه أن من قاله
+    حلّت له شفاعته يوم القيامة.
   fr: >-
-    On dit cette invocation lorsqu’on entend l’appel à la prière. On n’y demande
-    rien pour soi : par reconnaissance envers celui qui a enseigné la prière, on
-    demande pour le Prophète ﷺ la plus haute place et le rang qu’Allah lui a
-    promis. Dans le hadith de Jabir, le Prophète ﷺ annonce que son intercession
-    sera acquise, le Jour de la résurrection, à celui qui la prononce.
+    On dit cette invocation lorsqu’on entend l’appel à la prière. On n’y demande rien pour soi : on
+    demande pour le Prophète ﷺ la plus haute place et le rang qu’Allah lui a promis. Dans le hadith
+    de Jabir, le Prophète ﷺ annonce que son intercession sera acquise, le Jour de la résurrection, à
+    celui qui la prononce.
 glossary:
   - term: الدَّعْوَةِ التَّامَّةِ
-    ar: الأذان، وصف بالتمام لأنه دعوة إلى توحيد الله لا نقص فيها.
+    ar: الأذان، وُصف بالتمام لأنه دعوة إلى توحيد الله لا نقص فيها.
     fr: >-
-      L’adhan, dit « parfait » parce qu’il proclame l’unicité d’Allah sans que
-      rien n’y manque.
+      L’adhan, dit « parfait » parce qu’il proclame l’unicité d’Allah sans que rien n’y manque.
   - term: الْقَائِمَةِ
-    ar: "التي ستقام بعد النداء، وقيل: الدائمة الباقية."
+    ar: "التي ستُقام بعد النداء، وقيل: الدائمة الباقية."
     fr: >-
-      La prière sur le point d’être accomplie ou, selon une autre explication,
-      celle qui demeure à jamais.
+      La prière sur le point d’être accomplie ou, selon une autre explication, celle qui demeure à
+      jamais.
   - term: الْوَسِيلَةَ
-    ar: أصلها ما يتقرب به، والمراد هنا منزلة عالية في الجنة.
+    ar: أصلها ما يُتقرَّب به، والمراد هنا منزلة عالية في الجنة.
     fr: >-
-      À l’origine, ce qui rapproche ; ici, le nom d’une très haute place au
-      Paradis.
+      À l’origine, ce qui rapproche ; ici, le nom d’une très haute place au Paradis.
   - term: وَالْفَضِيلَةَ
     ar: المرتبة الزائدة على سائر الخلق.
     fr: Un degré qui dépasse celui de toutes les autres créatures.
@@ -73,8 +69,8 @@ glossary:
     ar: >-
       مقام يحمده عليه الخلق يوم القيامة، وهو عند أكثر العلماء الشفاعة العظمى.
     fr: >-
-      Le rang qui lui vaudra l’éloge de tous au Jour de la résurrection : pour
-      la plupart des savants, la grande intercession.
+      Le rang qui lui vaudra l’éloge de tous au Jour de la résurrection : pour la plupart des
+      savants, la grande intercession.
 explanation_audio:
   url: https://files.zadapps.info/binbaz.org.sa/fatawa/nour_3la_aldarb/nour_654/nour_65406.mp3
   speaker:

@@ -3,7 +3,7 @@ order: 31
 topic: prayer
 title:
   ar: "في السجود: مغفرة الذنب كله"
-  fr: "Prosternation : pardon entier"
+  fr: "En prosternation : tous mes péchés"
 source:
   book_number: 1429
   narrator:
@@ -35,33 +35,29 @@ phrases:
     fr: ceux commis en public et ceux commis en secret.
 explanation:
   ar: >-
-    روى أبو هريرة أن النبي ﷺ كان يقول هذا الدعاء في سجوده. يطلب الداعي فيه مغفرة
-    ذنبه كله، ثم يفصله في ثلاثة أزواج متقابلة: بحسب قدره، وبحسب زمنه، وبحسب
-    ظهوره وخفائه. وكانت كلمة «كله» تكفي، لكن التفصيل يظهر الافتقار إلى الله،
-    ويذكر العبد بما قد يستصغره أو ينساه من ذنوبه.
+    روى أبو هريرة رضي الله عنه أن النبي ﷺ كان يقول هذا الدعاء في سجوده. يطلب الداعي فيه مغفرة ذنبه
+    كله، ثم يفصّله في ثلاثة أزواج متقابلة: بحسب قدره، وبحسب زمنه، وبحسب ظهوره وخفائه. وكانت كلمة
+    «كله» تكفي، لكن التفصيل يُظهر الافتقار إلى الله، ويذكّر العبد بما قد يستصغره أو ينساه من ذنوبه.
   fr: >-
-    Abu Hurayra rapporte que le Prophète ﷺ disait cette invocation dans sa
-    prosternation. On y demande le pardon de tous ses péchés, puis on les
-    détaille en trois paires de contraires : selon leur gravité, selon leur
-    moment, et selon qu’ils ont été vus ou non. Le mot « tous » aurait suffi,
-    mais l’énumération exprime le besoin que l’on a d’Allah et rappelle les
-    fautes que l’on minimise ou que l’on oublie.
+    Abu Hurayra rapporte que le Prophète ﷺ disait cette invocation dans sa prosternation. On y
+    demande le pardon de tous ses péchés, puis on les détaille en trois paires de contraires : selon
+    leur gravité, selon leur moment, et selon qu’ils ont été vus ou non. Le mot « tous » aurait
+    suffi, mais l’énumération exprime le besoin que l’on a d’Allah et rappelle les fautes que l’on
+    minimise ou que l’on oublie.
 glossary:
   - term: ذَنْبِي
-    ar: مفرد مضاف يعم الذنوب جميعها.
+    ar: مفرد مضاف يعمّ الذنوب جميعها.
     fr: "Littéralement « mon péché » : ce singulier englobe toutes les fautes."
   - term: دِقَّهُ
     ar: "بكسر الدال: صغيره وقليله."
     fr: >-
-      Ce qui est menu dans le péché, les petites fautes ; la première voyelle
-      est un « i ».
+      Ce qui est menu dans le péché, les petites fautes ; on prononce « diqqahū », avec un « i ».
   - term: وَجِلَّهُ
     ar: "بكسر الجيم: كبيره وكثيره."
     fr: >-
-      Ce qui est considérable dans le péché, les grandes fautes ; le jim porte
-      lui aussi un « i ».
+      Ce qui est considérable dans le péché, les grandes fautes ; on prononce « jillah », avec un «
+      i ».
   - term: وَعَلَانِيَتَهُ
     ar: ما ظهر منه للناس، وضده السر، وهما في علم الله سواء.
     fr: >-
-      Ce qui a été fait au vu des gens, par opposition au secret ; Allah connaît
-      l’un comme l’autre.
+      Ce qui a été fait au vu des gens, par opposition au secret ; Allah connaît l’un comme l’autre.

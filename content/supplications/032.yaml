@@ -17,7 +17,7 @@ phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
       - إِنِّي: certes, je
-      - أَعُوذُ: cherche refuge
+      - أَعُوذُ: je cherche refuge
       - بِرِضَاكَ: dans Ton agrément
       - مِنْ: contre
       - سَخَطِكَ،: Ta colère
@@ -47,17 +47,16 @@ phrases:
     fr: Tu es tel que Tu T’es loué Toi-même.
 explanation:
   ar: >-
-    افتقدت عائشة النبي ﷺ ذات ليلة، فوقعت يدها على باطن قدميه وهما منصوبتان في
-    سجوده، وسمعته يقول هذه الكلمات. يستعيذ الداعي فيها برضا الله من سخطه،
-    وبمعافاته من عقوبته، ثم يستعيذ به منه، إذ لا يجير من الله أحد سواه. ويختم
-    بالاعتراف بأنه مهما أثنى على ربه فلن يوفيه حقه، فلا يعلم كمال الله إلا الله.
+    افتقدت عائشة رضي الله عنها النبي ﷺ ذات ليلة، فوقعت يدها على باطن قدميه وهما منصوبتان في سجوده،
+    وسمعته يقول هذه الكلمات. يستعيذ الداعي فيها برضا الله من سخطه، وبمعافاته من عقوبته، ثم يستعيذ به
+    منه، إذ لا يُجير من الله أحد سواه. ويختم بالاعتراف بأنه مهما أثنى على ربه فلن يوفّيه حقه، فلا
+    يعلم كمال الله إلا الله.
   fr: >-
-    Une nuit, Aïcha chercha le Prophète ﷺ ; sa main rencontra la plante de ses
-    pieds, dressés dans la prosternation, et elle l’entendit dire ces mots. On y
-    oppose à la colère d’Allah Son agrément, et à Sa punition Sa clémence, puis
-    on se réfugie auprès de Lui contre Lui-même, car nul autre ne peut protéger
-    de Lui. L’invocation s’achève sur un aveu : aucune louange humaine n’est à
-    Sa mesure, et Lui seul connaît toute Sa perfection.
+    Une nuit, Aïcha chercha le Prophète ﷺ ; sa main rencontra la plante de ses pieds, dressés dans
+    la prosternation, et elle l’entendit dire ces mots. On y oppose à la colère d’Allah Son
+    agrément, et à Sa punition Sa clémence, puis on se réfugie auprès de Lui contre Lui-même, car
+    nul autre ne peut protéger de Lui. L’invocation s’achève sur un aveu : aucune louange humaine
+    n’est à Sa mesure, et Lui seul connaît toute Sa perfection.
 glossary:
   - term: سَخَطِكَ
     ar: غضبك، وهو ضد الرضا.
@@ -66,11 +65,11 @@ glossary:
     ar: بعفوك ودفعك السوء والعذاب عني.
     fr: Le fait qu’Allah épargne Son serviteur et le garde sain et sauf.
   - term: لَا أُحْصِي
-    ar: لا أطيق ولا أبلغ النهاية، وأصل الإحصاء استيفاء العد.
+    ar: لا أطيق ولا أبلغ النهاية، وأصل الإحصاء استيفاء العدّ.
     fr: >-
       Littéralement « je ne dénombre pas » : je suis incapable d’en venir à bout.
   - term: ثَنَاءً
-    ar: مدحا وذكرا لصفات الكمال.
+    ar: مدحًا وذكرًا لصفات الكمال.
     fr: >-
       L’éloge, qui consiste à dire et redire les qualités de celui qu’on loue.
 explanation_audio:

@@ -59,30 +59,27 @@ phrases:
     fr: Tu es certes Digne de louange et Glorieux.
 explanation:
   ar: >-
-    قال الصحابة للنبي ﷺ: قد علمنا كيف نسلم عليك، فكيف نصلي عليك؟ فعلمهم هذه
-    الصيغة. وهي شطران متماثلان: يسأل الداعي في الأول الصلاة على محمد ﷺ وآله، وفي
-    الثاني البركة عليهم، ويتوسل في كليهما بما سبق من فضل الله على آل إبراهيم.
-    ولفظ هذه الرواية «على آل إبراهيم» في الموضعين، أما الصيغة المشهورة «على
-    إبراهيم وعلى آل إبراهيم» فرواية أخرى عند البخاري.
+    قال الصحابة للنبي ﷺ: قد علِمنا كيف نسلّم عليك، فكيف نصلي عليك؟ فعلّمهم هذه الصيغة. وهي شطران
+    متماثلان: يسأل الداعي في الأول الصلاة على محمد ﷺ وآله، وفي الثاني البركة عليهم، ويتوسّل في
+    كليهما بما سبق من فضل الله على آل إبراهيم. ولفظ هذه الرواية «على آل إبراهيم» في الموضعين، أما
+    الصيغة المشهورة «على إبراهيم وعلى آل إبراهيم» فرواية أخرى عند البخاري.
   fr: >-
-    Les compagnons dirent au Prophète ﷺ qu’ils savaient déjà le saluer, et lui
-    demandèrent comment prier sur lui : il leur enseigna cette formule. Ses deux
-    moitiés se répondent : la première demande à Allah d’honorer Muhammad ﷺ et
-    sa famille, la seconde de les bénir, chacune en rappelant la faveur déjà
-    accordée à la famille d’Ibrahim (Abraham). Cette version dit les deux fois «
-    la famille d’Ibrahim » ; la formule plus longue et bien connue, « Ibrahim et
-    la famille d’Ibrahim », est une autre version rapportée par al-Bukhari.
+    Les Compagnons dirent au Prophète ﷺ qu’ils savaient déjà le saluer, et lui demandèrent comment
+    prier sur lui : il leur enseigna cette formule. Ses deux moitiés se répondent : la première
+    demande à Allah d’honorer Muhammad ﷺ et sa famille, la seconde de les bénir, chacune en
+    rappelant la faveur déjà accordée à la famille d’Ibrahim (Abraham). Cette version dit les deux
+    fois « la famille d’Ibrahim » ; la formule plus longue et bien connue, « Ibrahim et la famille
+    d’Ibrahim », est une autre version rapportée par al-Bukhari.
 glossary:
   - term: صَلِّ
     ar: صلاة الله على نبيه ثناؤه عليه عند الملائكة وتعظيمه له.
     fr: >-
-      Venant d’Allah, « prier sur » le Prophète ﷺ signifie l’honorer et faire
-      son éloge auprès des anges.
+      Venant d’Allah, « prier sur » le Prophète ﷺ signifie l’honorer et faire son éloge auprès des
+      anges.
   - term: آلِ
     ar: "أهل بيته، وقيل: أتباعه على دينه."
     fr: >-
-      Les gens de sa maison ou, selon une autre explication, tous ceux qui
-      suivent sa religion.
+      Les gens de sa maison ou, selon une autre explication, tous ceux qui suivent sa religion.
   - term: حَمِيدٌ
     ar: المحمود في ذاته وصفاته وأفعاله.
     fr: Celui qui mérite la louange pour ce qu’Il est et pour ce qu’Il fait.

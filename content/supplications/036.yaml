@@ -3,7 +3,7 @@ order: 36
 topic: prayer
 title:
   ar: العون على الذكر والشكر
-  fr: Aide pour évoquer et remercier
+  fr: L’aide pour bien adorer Allah
 source:
   book_number: 1422
   narrator:
@@ -25,28 +25,25 @@ phrases:
     fr: Ô Allah, aide-moi à T’évoquer, à Te remercier et à bien T’adorer.
 explanation:
   ar: >-
-    أخذ النبي ﷺ بيد معاذ بن جبل وأقسم أنه يحبه، ثم أوصاه ألا يدع هذه الكلمات في
-    دبر كل صلاة. وفيها يقر العبد بأنه لا يقوى على الطاعة إلا بعون الله، فيسأله
-    العون على ثلاث: أن يذكره فلا يغفل، وأن يشكره فلا يجحد، وأن يحسن عبادته.
-    والمطلوب في الثالثة إتقان العبادة، لا مجرد أدائها.
+    أخذ النبي ﷺ بيد معاذ بن جبل رضي الله عنه وأقسم أنه يحبه، ثم أوصاه ألّا يَدَع هذه الكلمات في
+    دُبُر كل صلاة. وفيها يُقرّ العبد بأنه لا يقوى على الطاعة إلا بعون الله، فيسأله العون على ثلاث:
+    أن يذكره فلا يغفل، وأن يشكره فلا يجحد، وأن يُحسن عبادته. والمطلوب في الثالثة إتقان العبادة، لا
+    مجرد أدائها.
   fr: >-
-    Le Prophète ﷺ prit Muadh ibn Jabal par la main, lui jura qu’il l’aimait,
-    puis lui recommanda de ne jamais omettre ces mots à la fin de chaque prière.
-    On y reconnaît que même pour obéir à Allah, on a besoin de Son aide. On la
-    demande pour trois choses : se souvenir de Lui, Lui être reconnaissant et
-    bien L’adorer. La dernière demande porte sur la qualité de l’adoration, et
-    pas seulement sur son accomplissement.
+    Le Prophète ﷺ prit Muadh ibn Jabal par la main, lui jura qu’il l’aimait, puis lui recommanda de
+    ne jamais omettre ces mots à la fin de chaque prière. On y reconnaît que même pour obéir à
+    Allah, on a besoin de Son aide. On la demande pour trois choses : se souvenir de Lui, Lui être
+    reconnaissant et bien L’adorer. La dernière demande porte sur la qualité de l’adoration, et pas
+    seulement sur son accomplissement.
 glossary:
   - term: أَعِنِّي
-    ar: من الإعانة، أي قوني ووفقني.
+    ar: من الإعانة، أي قوِّني ووفِّقني.
     fr: "« Prête-moi assistance » : donne-m’en la force et les moyens."
   - term: ذِكْرِكَ
     ar: استحضارك بالقلب والثناء عليك باللسان.
     fr: >-
-      Le dhikr : garder Allah présent dans son cœur et Le mentionner par la
-      parole.
+      Le dhikr : garder Allah présent dans son cœur et Le mentionner par la parole.
   - term: وَحُسْنِ عِبَادَتِكَ
     ar: أدائها بإخلاص وحضور قلب على الوجه الذي ترضاه.
     fr: >-
-      Littéralement « la beauté de Ton adoration » : une adoration sincère,
-      attentive et soignée.
+      Littéralement « la beauté de Ton adoration » : une adoration sincère, attentive et soignée.

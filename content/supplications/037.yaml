@@ -3,7 +3,7 @@ order: 37
 topic: daily
 title:
   ar: الاستعاذة من شر النفس والشيطان
-  fr: Le mal de l’âme et de Satan
+  fr: Contre soi-même et contre Satan
 source:
   book_number: 1454
   narrator:
@@ -55,17 +55,16 @@ phrases:
       et contre le mal de Satan et son appel à T’associer d’autres divinités.
 explanation:
   ar: >-
-    طلب أبو بكر الصديق من النبي ﷺ كلمات يقولها إذا أصبح وإذا أمسى، فعلمه هذا
-    الدعاء، وأوصاه أن يقوله في الصباح وفي المساء وإذا أخذ مضجعه. يبدأ بالثناء
-    على الله بخلقه وعلمه وملكه، ثم بالشهادة له بالوحدانية. وبعد ذلك يأتي الطلب،
-    وهو الحماية من مصدرين للشر: النفس من داخل الإنسان، والشيطان من خارجه.
+    طلب أبو بكر الصدّيق رضي الله عنه من النبي ﷺ كلمات يقولها إذا أصبح وإذا أمسى، فعلّمه هذا الدعاء،
+    وأوصاه أن يقوله في الصباح وفي المساء وإذا أخذ مضجعه. يبدأ بالثناء على الله بخلقه وعلمه ومُلكه،
+    ثم بالشهادة له بالوحدانية. وبعد ذلك يأتي الطلب، وهو الحماية من مصدرين للشر: النفس من داخل
+    الإنسان، والشيطان من خارجه.
   fr: >-
-    Abu Bakr as-Siddiq demanda au Prophète ﷺ des paroles à dire matin et soir.
-    Le Prophète ﷺ lui enseigna celles-ci et lui recommanda de les dire le matin,
-    le soir et au moment de se coucher. Elles louent d’abord Allah pour Sa
-    création, Sa science et Sa souveraineté, puis attestent Son unicité. La
-    demande ne vient qu’ensuite : être protégé de deux sources du mal, l’âme
-    au-dedans et Satan au-dehors.
+    Abu Bakr as-Siddiq demanda au Prophète ﷺ des paroles à dire matin et soir. Le Prophète ﷺ lui
+    enseigna celles-ci et lui recommanda de les dire le matin, le soir et au moment de se coucher.
+    Elles louent d’abord Allah pour Sa création, Sa science et Sa souveraineté, puis attestent Son
+    unicité. La demande ne vient qu’ensuite : être protégé de deux sources du mal, l’âme au-dedans
+    et Satan au-dehors.
 glossary:
   - term: فَاطِرَ
     ar: الخالق المبدع على غير مثال سابق.
@@ -79,7 +78,7 @@ glossary:
       Forme intensive de « roi » : Celui qui possède toute chose et en dispose.
   - term: وَشِرْكِهِ
     ar: >-
-      ما يدعو إليه من الإشراك بالله، وروي بفتح الشين والراء بمعنى حبائله ومصايده.
+      ما يدعو إليه من الإشراك بالله، ورُوي «وشَرَكِه» بفتح الشين والراء بمعنى حبائله ومصايده.
     fr: >-
-      Le shirk auquel Satan pousse : donner des associés à Allah. Une autre
-      lecture, « sharakihi », signifie « ses pièges ».
+      Le shirk auquel Satan pousse : donner des associés à Allah. Une autre lecture, « wa-sharakih
+      », signifie « ses pièges ».

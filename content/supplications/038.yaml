@@ -22,18 +22,19 @@ phrases:
       - وَالْحَمْدُ: et la louange
       - لِلَّهِ،: est à Allah
     fr: >-
-      Nous voici au soir, et ce soir la royauté appartient à Allah ; louange à
-      Allah.
+      Nous voici au soir, et ce soir la royauté appartient à Allah ; louange à Allah.
   - words:
       - لَا: il n’y a pas
       - إِلَهَ: de divinité
       - إِلَّا: sauf
       - اللَّهُ: Allah
+    fr: Il n’y a de divinité qu’Allah,
+  - words:
       - وَحْدَهُ: Lui seul
       - لَا: pas
       - شَرِيكَ: d’associé
       - لَهُ،: à Lui
-    fr: Il n’y a de divinité qu’Allah, seul, sans associé.
+    fr: seul, sans associé.
   - words:
       - لَهُ: à Lui
       - الْمُلْكُ: la royauté
@@ -46,7 +47,7 @@ phrases:
       - كُلِّ: toute
       - شَيْءٍ: chose
       - قَدِيرٌ.: puissant
-    fr: et Il est puissant sur toute chose.
+    fr: et Il a pouvoir sur toute chose.
   - words:
       - رَبِّ: Seigneur
       - أَسْأَلُكَ: je Te demande
@@ -71,8 +72,7 @@ phrases:
       - هَذِهِ: cette
       - اللَّيْلَةِ،: nuit
     fr: >-
-      et je cherche refuge auprès de Toi contre le mal de ce que contient cette
-      nuit
+      et je cherche refuge auprès de Toi contre le mal de ce que contient cette nuit
   - words:
       - وَشَرِّ: et le mal
       - مَا: de ce qui est
@@ -87,8 +87,7 @@ phrases:
       - وَسُوءِ: et les maux
       - الْكِبَرِ،: de la vieillesse
     fr: >-
-      Seigneur, je cherche refuge auprès de Toi contre la paresse et les maux de
-      la vieillesse.
+      Seigneur, je cherche refuge auprès de Toi contre la paresse et les maux de la vieillesse.
   - words:
       - رَبِّ: Seigneur
       - أَعُوذُ: je cherche refuge
@@ -106,26 +105,24 @@ phrases:
     fr: et un châtiment dans la tombe.
 explanation:
   ar: >-
-    روى ابن مسعود أن النبي ﷺ كان يقول هذا الدعاء إذا أمسى. وكان يقوله إذا أصبح
-    أيضا، فيبدؤه بقوله: «أصبحنا وأصبح الملك لله». يستقبل الداعي ليلته بالإقرار
-    بأن الملك والحمد لله وحده، ثم يسأله خيرها وخير ما بعدها، ويستعيذ به من شرها
-    وشر ما بعدها. ثم يمتد نظره إلى ما هو أبعد من ليلته، فيستعيذ من الكسل وآفات
+    روى ابن مسعود رضي الله عنه أن النبي ﷺ كان يقول هذا الدعاء إذا أمسى. وكان يقوله إذا أصبح أيضًا،
+    فيبدؤه بقوله: «أَصْبَحْنَا وَأَصْبَحَ الْمُلْكُ لِلَّهِ»، ولم يذكر الحديث من لفظ الصباح غير هذا
+    المطلع. يستقبل الداعي ليلته بالإقرار بأن المُلك والحمد لله وحده، ثم يسأله خيرها وخير ما بعدها،
+    ويستعيذ به من شرها وشر ما بعدها. ثم يمتد نظره إلى ما هو أبعد من ليلته، فيستعيذ من الكسل وآفات
     الشيخوخة، ومن عذاب النار والقبر.
   fr: >-
-    Ibn Masoud rapporte que le Prophète ﷺ disait cette invocation quand venait
-    le soir. Il la disait aussi le matin, en commençant alors par « Asbahna wa
-    asbaha l-mulku lillah », c’est-à-dire « Nous voici au matin, et ce matin la
-    royauté appartient à Allah ». On entre dans la nuit en reconnaissant que la
-    royauté et la louange sont à Allah seul, puis on Lui demande le bien de
-    cette nuit et de la suite, et Sa protection contre leur mal. Le regard se
-    porte enfin plus loin : la paresse, les maux du grand âge, le châtiment du
-    Feu et celui de la tombe.
+    Ibn Masoud rapporte que le Prophète ﷺ disait cette invocation quand venait le soir. Il la disait
+    aussi le matin, en commençant alors par « Aṣbaḥnā wa-aṣbaḥa l-mulku li-llāh », c’est-à-dire «
+    Nous voici au matin, et ce matin la royauté appartient à Allah » ; le hadith ne cite que ce
+    début de la formule du matin. On entre dans la nuit en reconnaissant que la royauté et la
+    louange sont à Allah seul, puis on Lui demande le bien de cette nuit et de la suite, et Sa
+    protection contre leur mal. Le regard se porte enfin plus loin : la paresse, les maux du grand
+    âge, le châtiment du Feu et celui de la tombe.
 glossary:
   - term: أَمْسَيْنَا
     ar: "دخلنا في وقت المساء، ويقابله في الصباح: أصبحنا."
     fr: >-
-      « Nous sommes entrés dans le soir » ; le verbe correspondant pour le matin
-      est « asbahna ».
+      « Nous sommes entrés dans le soir » ; le verbe correspondant pour le matin est « aṣbaḥnā ».
   - term: الْمُلْكُ
     ar: السلطان التام والتصرف في الخلق كله.
     fr: Le pouvoir souverain sur toute la création.
@@ -133,7 +130,7 @@ glossary:
     ar: التثاقل عن الخير مع القدرة عليه.
     fr: Le manque d’élan pour faire le bien alors qu’on en est capable.
   - term: وَسُوءِ الْكِبَرِ
-    ar: "بفتح الباء: ما يصحب الشيخوخة من ضعف وخرف، وروي بسكونها بمعنى التكبر."
+    ar: "بفتح الباء: ما يصحب الشيخوخة من ضعف وخَرَف، ورُوي بسكونها بمعنى التكبّر."
     fr: >-
-      La faiblesse et la sénilité du grand âge (« kibar »). Une autre lecture, «
-      kibr », désigne l’orgueil.
+      La faiblesse et la sénilité du grand âge (« kibar »). Une autre lecture, « kibr », désigne
+      l’orgueil.

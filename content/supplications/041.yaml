@@ -37,7 +37,7 @@ phrases:
       - فَاحْفَظْهَا: alors garde-la
     fr: et si Tu la renvoies, garde-la
   - words:
-      - بِمَا: par ce que
+      - بِمَا: avec ce par quoi
       - تَحْفَظُ: Tu gardes
       - بِهِ: par cela
       - عِبَادَكَ: Tes serviteurs
@@ -45,27 +45,25 @@ phrases:
     fr: comme Tu gardes Tes serviteurs vertueux.
 explanation:
   ar: >-
-    علم النبي ﷺ من أوى إلى فراشه أن ينفضه بطرف إزاره الداخلي، لأنه لا يدري ما
-    وقع عليه بعده، ثم يقول هذا الدعاء. وفيه يتذكر العبد أن النوم شبيه بالموت،
-    وأن روحه بيد الله، إن شاء قبضها وإن شاء ردها. فيسأل لكل حال ما يناسبها:
-    الرحمة إن مات في نومه، والحفظ إن استيقظ ليوم جديد.
+    علّم النبي ﷺ من أوى إلى فراشه أن ينفضه بطرف إزاره الداخلي، لأنه لا يدري ما وقع عليه بعده، ثم
+    يقول هذا الدعاء. وفيه يتذكر العبد أن النوم شبيه بالموت، وأن روحه بيد الله، إن شاء قبضها وإن شاء
+    ردّها. فيسأل لكل حال ما يناسبها: الرحمة إن مات في نومه، والحفظ إن استيقظ ليوم جديد.
   fr: >-
-    Le Prophète ﷺ a enseigné à celui qui gagne son lit de l’épousseter avec le
-    pan intérieur de son vêtement, car il ignore ce qui s’y est glissé en son
-    absence, puis de dire cette invocation. Elle rappelle que le sommeil
-    ressemble à la mort, et qu’il appartient à Allah de retenir l’âme ou de la
-    rendre. On demande donc ce qui convient à chaque issue : la miséricorde si
-    l’on meurt cette nuit, la protection si l’on se réveille.
+    Le Prophète ﷺ a enseigné à celui qui gagne son lit de l’épousseter avec le pan intérieur de son
+    vêtement, car il ignore ce qui s’y est glissé en son absence, puis de dire cette invocation.
+    Elle rappelle que le sommeil ressemble à la mort, et qu’il appartient à Allah de retenir l’âme
+    ou de la rendre. On demande donc ce qui convient à chaque issue : la miséricorde si l’on meurt
+    cette nuit, la protection si l’on se réveille.
 glossary:
   - term: وَضَعْتُ جَنْبِي
-    ar: اضطجعت للنوم، والجنب شق الإنسان.
+    ar: اضطجعت للنوم، والجنب شِقّ الإنسان.
     fr: >-
       Littéralement « j’ai posé mon flanc » : je me suis allongé pour dormir.
   - term: أَمْسَكْتَ نَفْسِي
-    ar: قبضت روحي في نومي فلم تردها.
+    ar: قبضت روحي في نومي فلم تردّها.
     fr: Retenir l’âme, c’est faire mourir pendant le sommeil.
   - term: أَرْسَلْتَهَا
-    ar: رددتها إلى بدني فاستيقظت حيا.
+    ar: رددتها إلى بدني فاستيقظت حيًّا.
     fr: Renvoyer l’âme, c’est la rendre au corps pour le réveil.
   - term: الصَّالِحِينَ
     ar: القائمين بحقوق الله وحقوق عباده.

@@ -2,7 +2,7 @@ id: 43
 order: 43
 topic: daily
 title:
-  ar: عند لبس ثوب جديد
+  ar: عند لُبس ثوب جديد
   fr: Pour un vêtement neuf
 source:
   book_number: 813
@@ -18,7 +18,7 @@ phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
       - لَكَ: à Toi
-      - الْحَمْدُ: la louange
+      - الْحَمْدُ،: la louange
       - أَنْتَ: c’est Toi qui
       - كَسَوْتَنِيهِ،: m’en as vêtu
     fr: "Ô Allah, à Toi la louange : c’est Toi qui m’en as vêtu."
@@ -44,28 +44,25 @@ phrases:
     fr: et le mal de ce pour quoi il a été fait.
 explanation:
   ar: >-
-    كان النبي ﷺ إذا لبس ثوبا جديدا سماه باسمه، عمامة أو قميصا أو رداء، ثم قال
-    هذا الدعاء. يبدأ اللابس بالحمد، فينسب الكسوة إلى الله الذي رزقه إياها. ثم
-    يسأله خير الثوب ويستعيذ به من شره، لأن الثوب الواحد قد يكون سترا وعونا على
-    الطاعة، وقد يكون سببا للخيلاء والمعصية.
+    كان النبي ﷺ إذا لبس ثوبًا جديدًا سمّاه باسمه، عمامةً أو قميصًا أو رداءً، ثم قال هذا الدعاء. يبدأ
+    اللابس بالحمد، فينسب الكسوة إلى الله الذي رزقه إياها. ثم يسأله خير الثوب ويستعيذ به من شره، لأن
+    الثوب الواحد قد يكون سترًا وعونًا على الطاعة، وقد يكون سببًا للخُيَلاء والمعصية.
   fr: >-
-    Quand le Prophète ﷺ étrennait un vêtement, il le désignait par son nom,
-    turban, tunique ou manteau, puis disait cette invocation. On commence par la
-    louange, en reconnaissant que cet habit est un don d’Allah. On en demande
-    ensuite le bien et l’on cherche refuge contre son mal, car un même vêtement
-    peut couvrir et aider à bien agir, ou nourrir la vanité.
+    Quand le Prophète ﷺ étrennait un vêtement, il le désignait par son nom, turban, tunique ou
+    manteau, puis disait cette invocation. On commence par la louange, en reconnaissant que cet
+    habit est un don d’Allah. On en demande ensuite le bien et l’on cherche refuge contre son mal,
+    car un même vêtement peut couvrir et aider à bien agir, ou nourrir la vanité.
 glossary:
   - term: كَسَوْتَنِيهِ
     ar: ألبستني إياه، والهاء تعود على الثوب.
     fr: >-
-      Un seul mot pour « Tu m’as vêtu de lui » ; le pronom final désigne le
-      vêtement.
+      Un seul mot pour « Tu m’as vêtu de lui » ; le pronom final désigne le vêtement.
   - term: خَيْرَهُ
     ar: نفعه وبقاءه ونقاءه.
     fr: "Le bien du vêtement lui-même : qu’il soit utile, propre et durable."
   - term: مَا صُنِعَ لَهُ
     ar: >-
-      ما يستعمل فيه؛ فخيره الستر والوقاية من الحر والبرد، وشره الفخر والمعصية.
+      ما يُستعمل فيه؛ فخيره الستر والوقاية من الحر والبرد، وشره الفخر والمعصية.
     fr: >-
-      L’usage qu’on en fait : en bien, se couvrir et se protéger du chaud ou du
-      froid ; en mal, parader ou pécher.
+      L’usage qu’on en fait : en bien, se couvrir et se protéger du chaud ou du froid ; en mal,
+      parader ou pécher.

@@ -24,8 +24,8 @@ phrases:
   - words:
       - وَمَا: alors que ne… pas
       - كُنَّا: nous étions
-      - لَهُ: envers cela
-      - مُقْرِنِينَ،: capables de maîtrise
+      - لَهُ: pour cela
+      - مُقْرِنِينَ،: capables de le maîtriser
     fr: alors que nous n’étions pas capables de le maîtriser,
   - words:
       - وَإِنَّا: et certes, nous
@@ -36,19 +36,19 @@ phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
       - إِنَّا: certes, nous
-      - نَسْأَلُكَ: Te demandons
+      - نَسْأَلُكَ: nous Te demandons
       - فِي: dans
       - سَفَرِنَا: notre voyage
       - هَذَا: que voici
+    fr: Ô Allah, nous Te demandons, dans ce voyage,
+  - words:
       - الْبِرَّ: la bonté
       - وَالتَّقْوَى،: et la piété
-    fr: Ô Allah, nous Te demandons dans ce voyage la bonté et la piété,
-  - words:
       - وَمِنَ: et parmi
       - الْعَمَلِ: les œuvres
       - مَا: ce que
       - تَرْضَى.: Tu agrées
-    fr: ainsi que les œuvres que Tu agrées.
+    fr: la bonté, la piété et les œuvres que Tu agrées.
   - words:
       - اللَّهُمَّ: Ô Allah
       - هَوِّنْ: facilite
@@ -76,7 +76,7 @@ phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
       - إِنِّي: certes, je
-      - أَعُوذُ: cherche refuge
+      - أَعُوذُ: je cherche refuge
       - بِكَ: auprès de Toi
       - مِنْ: contre
       - وَعْثَاءِ: les fatigues
@@ -95,48 +95,43 @@ phrases:
       - وَالْأَهْلِ: et la famille
       - وَالْوَلَدِ: et les enfants
     fr: >-
-      et contre un malheur trouvé au retour dans les biens, la famille et les
-      enfants.
+      et contre tout malheur qui, au retour, toucherait les biens, la famille et les enfants.
 explanation:
   ar: >-
-    كان النبي ﷺ إذا استوى على بعيره خارجا إلى سفر كبر ثلاثا، ثم قال هذا الدعاء.
-    أوله من الآيتين 13 و14 من سورة الزخرف، وفيه شكر الله على تسخير المركوب،
-    وتذكر الرجوع الأخير إليه. ثم يسأل المسافر صلاح عمله وتيسير طريقه، ويكل إلى
-    الله من تركهم وراءه، ويستعيذ من مشقة الذهاب وسوء الإياب. وكان النبي ﷺ إذا
-    رجع قال هذه الكلمات وزاد فيها: «آيبون تائبون عابدون لربنا حامدون».
+    كان النبي ﷺ إذا استوى على بعيره خارجًا إلى سفر كبّر ثلاثًا، ثم قال هذا الدعاء. أوله من الآيتين
+    13 و14 من سورة الزخرف، وفيه شكر الله على تسخير المركوب، وتذكُّر الرجوع الأخير إليه. ثم يسأل
+    المسافر صلاح عمله وتيسير طريقه، ويَكِل إلى الله من تركهم وراءه، ويستعيذ من مشقة الذهاب وسوء
+    الإياب. وكان النبي ﷺ إذا رجع قال هذه الكلمات وزاد فيها: «آيِبُونَ تَائِبُونَ عَابِدُونَ
+    لِرَبِّنَا حَامِدُونَ».
   fr: >-
-    Une fois installé sur son chameau pour partir en voyage, le Prophète ﷺ
-    disait trois fois « Allahu akbar », puis cette invocation. Son début, tiré
-    du Coran (sourate 43, versets 13 et 14), glorifie Allah pour la monture et
-    rappelle le dernier retour vers Lui. Le voyageur demande ensuite de bien
-    agir et de faire bonne route, confie à Allah ceux qu’il laisse, et cherche
-    refuge contre les peines de l’aller et les malheurs du retour. En rentrant,
-    le Prophète ﷺ redisait ces mots et ajoutait « Ayibuna, ta’ibuna, abiduna,
-    li-rabbina hamidun », c’est-à-dire « Nous revenons, repentants, adorant et
-    louant notre Seigneur ».
+    Une fois installé sur son chameau pour partir en voyage, le Prophète ﷺ disait trois fois «
+    Allāhu akbar » (Allah est le plus grand), puis cette invocation. Son début, tiré du Coran
+    (sourate 43, versets 13 et 14), glorifie Allah pour la monture et rappelle le dernier retour
+    vers Lui. Le voyageur demande ensuite de bien agir et de faire bonne route, confie à Allah ceux
+    qu’il laisse, et cherche refuge contre les peines de l’aller et les malheurs du retour. En
+    rentrant, le Prophète ﷺ redisait ces mots et ajoutait « Āyibūna tāʾibūna ʿābidūna li-rabbinā
+    ḥāmidūn », c’est-à-dire « Nous revenons, repentants, adorant et louant notre Seigneur ».
 glossary:
   - term: مُقْرِنِينَ
     ar: مطيقين؛ أي ما كنا نقدر على قهره وركوبه لولا تسخير الله.
     fr: >-
-      De taille à le dompter : sans Allah, nous n’aurions pas pu nous servir de
-      cette monture.
+      De taille à le dompter : sans Allah, nous n’aurions pas pu nous servir de cette monture.
   - term: وَاطْوِ
-    ar: من الطي ضد النشر؛ أي قرب لنا مسافته.
+    ar: من الطيّ ضد النشر؛ أي قرِّب لنا مسافته.
     fr: "« Replie », comme on plie une étoffe : fais que la route soit courte."
   - term: وَالْخَلِيفَةُ
     ar: من يقوم بأمر الغائب بعده؛ أي أنت الذي تحفظ أهلي وترعاهم في غيبتي.
     fr: >-
-      Celui à qui l’absent confie les siens : Allah est à la fois avec celui qui
-      part et avec ceux qui restent.
+      Celui à qui l’absent confie les siens : Allah est à la fois avec celui qui part et avec ceux
+      qui restent.
   - term: وَعْثَاءِ
     ar: الشدة والمشقة.
     fr: >-
       La dureté du trajet ; le mot évoque un sable mou où l’on peine à avancer.
   - term: وَكَآبَةِ الْمَنْظَرِ
-    ar: الكآبة تغير النفس من حزن ونحوه، والمراد أن يرى ما يحزنه.
+    ar: الكآبة تغيُّر النفس من حزن ونحوه، والمراد أن يرى ما يحزنه.
     fr: L’abattement que cause la vue d’une chose pénible.
   - term: الْمُنْقَلَبِ
     ar: المرجع، وسوؤه أن يعود المسافر فيجد ما يكره.
     fr: >-
-      Le retour ; il est mauvais quand le voyageur découvre chez lui une perte
-      ou un malheur.
+      Le retour ; il est mauvais quand le voyageur découvre chez lui une perte ou un malheur.

@@ -17,7 +17,7 @@ phrases:
   - words:
       - اللَّهُمَّ: Ô Allah
       - إِنِّي: certes, je
-      - أَسْأَلُكَ: Te demande
+      - أَسْأَلُكَ: je Te demande
       - خَيْرَهَا،: son bien
     fr: Ô Allah, je Te demande le bien de ce vent,
   - words:
@@ -50,27 +50,25 @@ phrases:
     fr: et le mal de ce avec quoi il a été envoyé.
 explanation:
   ar: >-
-    أخبرت عائشة أن النبي ﷺ كان يقول هذا الدعاء إذا عصفت الريح. والريح قد تسوق
-    المطر وتلقح الشجر، وقد تقتلع وتهدم، فيتوجه العبد إلى من أرسلها يسأله نفعها
-    ويستعيذ به من ضررها. والدعاء شطران متقابلان، أحدهما للخير والآخر للشر، وفي
-    كل منهما ثلاثة أشياء بالترتيب نفسه: الريح، وما فيها، وما أرسلت به.
+    أخبرت عائشة رضي الله عنها أن النبي ﷺ كان يقول هذا الدعاء إذا عصفت الريح. والريح قد تسوق المطر
+    وتُلقح الشجر، وقد تقتلع وتهدم، فيتوجه العبد إلى من أرسلها يسأله نفعها ويستعيذ به من ضررها.
+    والدعاء شطران متقابلان، أحدهما للخير والآخر للشر، وفي كل منهما ثلاثة أشياء بالترتيب نفسه: الريح،
+    وما فيها، وما أُرسلت به.
   fr: >-
-    Aïcha rapporte que le Prophète ﷺ disait cette invocation quand le vent
-    soufflait avec violence. Le vent peut amener la pluie et féconder les
-    arbres, comme il peut arracher et détruire : on se tourne donc vers Celui
-    qui l’envoie. Les deux moitiés de l’invocation se répondent, l’une pour le
-    bien et l’autre pour le mal, dans le même ordre : le vent lui-même, ce qu’il
-    contient et ce avec quoi il est envoyé.
+    Aïcha rapporte que le Prophète ﷺ disait cette invocation quand le vent soufflait avec violence.
+    Le vent peut amener la pluie et féconder les arbres, comme il peut arracher et détruire : on se
+    tourne donc vers Celui qui l’envoie. Les deux moitiés de l’invocation se répondent, l’une pour
+    le bien et l’autre pour le mal, dans le même ordre : le vent lui-même, ce qu’il contient et ce
+    avec quoi il est envoyé.
 glossary:
   - term: خَيْرَهَا
     ar: الضمير يعود على الريح، وهي مؤنثة.
     fr: >-
       « Son bien » : le pronom féminin renvoie au vent, mot féminin en arabe.
   - term: مَا فِيهَا
-    ar: ما تحمله من سحاب ولقاح، أو من غبار وحر وبرد.
+    ar: ما تحمله من سحاب ولقاح، أو من غبار وحرّ وبَرْد.
     fr: >-
-      Ce que le vent transporte : nuages et pollen, ou poussière, chaleur et
-      froid.
+      Ce que le vent transporte : nuages et pollen, ou poussière, chaleur et froid.
   - term: مَا أُرْسِلَتْ بِهِ
     ar: ما بعثها الله به من رحمة أو عذاب.
     fr: Ce qu’Allah l’a chargé d’apporter, miséricorde ou châtiment.
