@@ -16,7 +16,7 @@ async function startApp(): Promise<void> {
   window.jawamiPreview = previewApi;
   alignLeftTextToStart();
   registerRootComponent(() => (
-    <AppViewport hasPhoneInsets={searchParams.get("insets") === "phone"}>
+    <AppViewport insetsName={searchParams.get("insets") ?? "none"}>
       <App dependencies={dependencies} />
     </AppViewport>
   ));

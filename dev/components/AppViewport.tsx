@@ -5,28 +5,28 @@ import { useStore } from "zustand";
 
 import { directionStore } from "../standIns/previewDirection";
 
-const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const INSETS_BY_NAME = new Map([
+  ["phone", { ...NO_INSETS, top: 47, bottom: 34 }],
+  ["compact", { ...NO_INSETS, top: 20 }],
+]);
 
-type Props = { hasPhoneInsets: boolean; children: ReactNode };
+type Props = { insetsName: string; children: ReactNode };
 
 /** Gives the app what a phone's window does: safe-area insets, system bars and a direction. */
-export function AppViewport({ hasPhoneInsets, children }: Props): ReactElement {
+export function AppViewport({ insetsName, children }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
+  const insets = INSETS_BY_NAME.get(insetsName) ?? NO_INSETS;
   // react-native-web resolves start and end styles from `dir`, a prop that ViewProps lacks.
   const webProps = { dir: useStore(directionStore) };
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
-      <SafeAreaInsetsContext value={hasPhoneInsets ? PHONE_INSETS : NO_INSETS}>
+      <SafeAreaInsetsContext value={insets}>
         <View id="app" style={styles.root} {...webProps}>
           {children}
         </View>
-        {hasPhoneInsets && (
-          <>
-            <div className="status-bar" />
-            <div className="home-indicator" />
-          </>
-        )}
+        {insets.top > 0 && <div className="status-bar" style={{ height: insets.top }} />}
+        {insets.bottom > 0 && <div className="home-indicator" />}
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

@@ -36,8 +36,7 @@ body {
 
 .status-bar {
   inset: 0 0 auto;
-  height: 47px;
-  mask: url("/status-bar.svg") center / contain no-repeat;
+  mask: url("/status-bar.svg") center / cover no-repeat;
 }
 
 .home-indicator {

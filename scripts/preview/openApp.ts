@@ -4,13 +4,20 @@ import type { PreviewControls, PreviewSeed } from "@/dev/previewState";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-export type AppState = { seed?: PreviewSeed; controls?: Partial<PreviewControls> };
+export type AppState = {
+  seed?: PreviewSeed;
+  controls?: Partial<PreviewControls>;
+  insets?: "phone" | "compact";
+};
 
 /**
- * Opens the app alone, with phone insets, at the `baseURL` of the context of `page`. A reload keeps
+ * Opens the app alone at the `baseURL` of the context of `page`. A reload keeps
  * the changes made since. Resolves on the load event, which precedes the first render.
  */
-export async function openApp(page: Page, { seed = {}, controls = {} }: AppState): Promise<void> {
+export async function openApp(
+  page: Page,
+  { seed = {}, controls = {}, insets = "phone" }: AppState,
+): Promise<void> {
   await page.addInitScript(
     (items) => {
       for (const [key, value] of Object.entries(items)) {
@@ -19,5 +26,5 @@ export async function openApp(page: Page, { seed = {}, controls = {} }: AppState
     },
     { "jawami.preview.seed": seed, "jawami.preview.controls": controls },
   );
-  await page.goto("/?frame=off&insets=phone");
+  await page.goto(`/?frame=off&insets=${insets}`);
 }

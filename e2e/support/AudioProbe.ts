@@ -1,0 +1,101 @@
+import { expect, type Page } from "@playwright/test";
+
+export type AudioEvent = {
+  type: "playing" | "ended" | "pause";
+  source: string;
+  positionMs: number;
+};
+export type AudioState = { source: string; isPlaying: boolean; positionMs: number };
+
+declare global {
+  interface Window {
+    audioProbe: { elements: HTMLAudioElement[]; events: AudioEvent[] };
+  }
+}
+
+/** Runs in the page. expo-audio keeps its elements out of the document, one for each source. */
+function recordAudioElements(): void {
+  window.audioProbe = { elements: [], events: [] };
+  window.Audio = class extends Audio {
+    constructor(source?: string) {
+      super(source);
+      window.audioProbe.elements.push(this);
+      this.addEventListener("playing", () => this.recordEvent("playing"));
+      // `ended` is lost when an earlier event at the end position makes the app seek or unload.
+      this.addEventListener("timeupdate", () => this.ended && this.recordEvent("ended"));
+    }
+
+    override pause(): void {
+      if (!this.paused) this.recordEvent("pause");
+      super.pause();
+    }
+
+    recordEvent(type: AudioEvent["type"]): void {
+      const positionMs = this.currentTime * 1000;
+      window.audioProbe.events.push({ type, source: this.src, positionMs });
+    }
+  };
+}
+
+/** Returns the ID in the URL of a recitation asset, or null for any other `source`. */
+function parseRecitationId(source: string): number | null {
+  const match = /\/recitations\/(\d+)\./.exec(source);
+  return match ? Number(match[1]) : null;
+}
+
+/** Observes the browser's audio elements, independently of what the app displays. */
+export class AudioProbe {
+  constructor(private readonly page: Page) {}
+
+  async install(): Promise<void> {
+    await this.page.addInitScript(recordAudioElements);
+  }
+
+  /** Returns the state of the current source. */
+  getState(): Promise<AudioState> {
+    return this.page.evaluate(() => {
+      const audio = window.audioProbe.elements.at(-1);
+      return {
+        source: audio?.src ?? "",
+        isPlaying: audio?.paused === false,
+        positionMs: (audio?.currentTime ?? 0) * 1000,
+      };
+    });
+  }
+
+  async getEvents(type: AudioEvent["type"]): Promise<AudioEvent[]> {
+    const events = await this.page.evaluate(() => window.audioProbe.events);
+    return events.filter((event) => event.type === type);
+  }
+
+  /** Returns the recitations that have started, in order, without consecutive repeats. */
+  async getPlayedIds(): Promise<(number | null)[]> {
+    const ids = (await this.getEvents("playing")).map(({ source }) => parseRecitationId(source));
+    return ids.filter((id, index) => id !== ids[index - 1]);
+  }
+
+  /** Waits until `track`, a supplication ID or a URL, is playing beyond `minPositionMs`. */
+  async expectPlaying(track: number | string, minPositionMs = 0): Promise<void> {
+    const getPlayingTrack = async (): Promise<number | string | null> => {
+      const { source, isPlaying, positionMs } = await this.getState();
+      return isPlaying && positionMs > minPositionMs ? (parseRecitationId(source) ?? source) : null;
+    };
+    await expect.poll(getPlayingTrack, { intervals: [100] }).toBe(track);
+  }
+
+  async expectSilence(): Promise<void> {
+    const countPlayingElements = (): Promise<number> =>
+      this.page.evaluate(() => window.audioProbe.elements.filter((audio) => !audio.paused).length);
+    await expect.poll(countPlayingElements).toBe(0);
+  }
+
+  /** Keeps the current source playing at `positionMs`, with a rate of 0. */
+  async freezeAt(positionMs: number): Promise<void> {
+    await this.page.evaluate((seconds) => {
+      Object.assign(window.audioProbe.elements.at(-1) ?? {}, {
+        playbackRate: 0,
+        currentTime: seconds,
+      });
+    }, positionMs / 1000);
+  }
+}
