@@ -6,7 +6,7 @@ import { insertList } from "../support/seeds";
 import type { Scene } from "./scene";
 
 const SAMPLE = { sample: "progress" } as const;
-const LONG_NAME = "Invocations du matin et du soir, à revoir";
+const LONGEST_NAME = "Invocations du matin et du soir à revoir";
 
 async function pressInSampleList(app: AppDriver, key: TranslationKey): Promise<void> {
   await openList(app, "Matin");
@@ -29,7 +29,7 @@ export const LIST_SCENES: Scene[] = [
   {
     name: "lists",
     isScreen: true,
-    seed: { ...SAMPLE, sql: insertList(LONG_NAME.replace(",", ""), [6]) },
+    seed: { ...SAMPLE, sql: insertList(LONGEST_NAME, [6]) },
     arrange: (app) => app.openTab("Lists"),
     getTarget: (app) => app.getButton("createList"),
   },
@@ -64,14 +64,14 @@ export const LIST_SCENES: Scene[] = [
   },
   {
     name: "list-name-too-long",
-    arrange: (app) => enterListName(app, LONG_NAME),
+    arrange: (app) => enterListName(app, `${LONGEST_NAME} demain`),
     getTarget: (app) => app.getText("listNameError_tooLong", { max: 40 }),
   },
   {
     name: "list-name-discard",
     async arrange(app) {
       await enterListName(app, "Soir");
-      await app.getButton("close").click({ position: { x: 20, y: 20 } });
+      await app.pressBackdrop();
     },
     getTarget: (app) => app.getText("discardNameQuestion"),
   },

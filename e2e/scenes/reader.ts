@@ -1,7 +1,13 @@
 import { getItemAt } from "@/src/domain/getItemAt";
 
 import type { AppDriver } from "../support/AppDriver";
-import { EXPLAINED_ID, getEntryWords, LONGEST_ID, SHORTEST_ID } from "../support/catalog";
+import {
+  EXPLAINED_ID,
+  getEntryWords,
+  getSupplication,
+  LONGEST_ID,
+  SHORTEST_ID,
+} from "../support/catalog";
 import { openList } from "../support/lists";
 import type { Scene } from "./scene";
 
@@ -55,6 +61,12 @@ export const READER_SCENES: Scene[] = [
     seed: { settings: { last_page: EXPLAINED_ID } },
     arrange: (app) => app.pressButton("explanation"),
     getTarget: (app) => app.getButton("listenToExplanation"),
+  },
+  {
+    name: "reader-glossary",
+    arrange: (app) => app.pressButton("explanation"),
+    getTarget: (app) =>
+      app.page.getByText(getItemAt(getSupplication(1).glossary, 1)[`note_${app.language}`]),
   },
   {
     name: "reader-marked",

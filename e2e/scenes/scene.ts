@@ -32,7 +32,7 @@ function makeDeterministic(): void {
 }
 
 /** Waits until lists have rendered their batches and the result is painted. */
-export async function waitForStableDom(page: Page): Promise<void> {
+async function waitForStableDom(page: Page): Promise<void> {
   await page.evaluate(async () => {
     const IDLE_FRAME_COUNT = 6;
     let idleFrameCount = 0;
@@ -56,6 +56,8 @@ export async function showScene(
   await app.open({ seed, controls: scene.controls, insets });
   await scene.arrange?.(app);
   await expect(scene.getTarget(app)).toBeVisible();
+  // The app's own scrolling comes first.
+  await waitForStableDom(page);
   await scene.getTarget(app).scrollIntoViewIfNeeded();
   await waitForStableDom(page);
 }

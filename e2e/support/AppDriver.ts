@@ -64,6 +64,10 @@ export class AppDriver {
     await this.getButton(key, values).click();
   }
 
+  async pressBackdrop(): Promise<void> {
+    await this.getButton("close").click({ position: { x: 20, y: 10 } });
+  }
+
   async openTab(name: "Reader" | "Index" | "Lists" | "Quiz" | "Settings"): Promise<void> {
     await this.getByRole("tab", `tab${name}`).click();
   }

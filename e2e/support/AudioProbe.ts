@@ -1,11 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
-export type AudioEvent = {
-  type: "playing" | "ended" | "pause";
+type AudioEvent = {
+  type: "playing" | "pause";
   source: string;
   positionMs: number;
 };
-export type AudioState = { source: string; isPlaying: boolean; positionMs: number };
+type AudioState = { source: string; isPlaying: boolean; positionMs: number };
 
 declare global {
   interface Window {
@@ -21,12 +21,10 @@ function recordAudioElements(): void {
       super(source);
       window.audioProbe.elements.push(this);
       this.addEventListener("playing", () => this.recordEvent("playing"));
-      // `ended` is lost when an earlier event at the end position makes the app seek or unload.
-      this.addEventListener("timeupdate", () => this.ended && this.recordEvent("ended"));
     }
 
     override pause(): void {
-      if (!this.paused) this.recordEvent("pause");
+      this.recordEvent("pause");
       super.pause();
     }
 
@@ -68,6 +66,12 @@ export class AudioProbe {
     return events.filter((event) => event.type === type);
   }
 
+  /** Returns the furthest position at which the app has paused or replaced a source. */
+  async getMaxStopPositionMs(): Promise<number> {
+    const events = await this.getEvents("pause");
+    return Math.max(0, ...events.map((event) => event.positionMs));
+  }
+
   /** Returns the recitations that have started, in order, without consecutive repeats. */
   async getPlayedIds(): Promise<(number | null)[]> {
     const ids = (await this.getEvents("playing")).map(({ source }) => parseRecitationId(source));
@@ -83,10 +87,14 @@ export class AudioProbe {
     await expect.poll(getPlayingTrack, { intervals: [100] }).toBe(track);
   }
 
+  countPlayingElements(): Promise<number> {
+    return this.page.evaluate(
+      () => window.audioProbe.elements.filter((audio) => !audio.paused).length,
+    );
+  }
+
   async expectSilence(): Promise<void> {
-    const countPlayingElements = (): Promise<number> =>
-      this.page.evaluate(() => window.audioProbe.elements.filter((audio) => !audio.paused).length);
-    await expect.poll(countPlayingElements).toBe(0);
+    await expect.poll(() => this.countPlayingElements()).toBe(0);
   }
 
   /** Keeps the current source playing at `positionMs`, with a rate of 0. */
