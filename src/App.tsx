@@ -3,7 +3,6 @@
 import { Amiri_400Regular } from "@expo-google-fonts/amiri/400Regular";
 import { ReadexPro_400Regular } from "@expo-google-fonts/readex-pro/400Regular";
 import { ReadexPro_600SemiBold } from "@expo-google-fonts/readex-pro/600SemiBold";
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
@@ -13,6 +12,7 @@ import { useStore } from "zustand";
 
 import { FailureScreen } from "@/src/components/startup/FailureScreen";
 import { RootView } from "@/src/components/startup/RootView";
+import { ICON_FONT } from "@/src/components/ui/Icon";
 import { ServicesContext } from "@/src/hooks/useServices";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
 import { type AppServices, startAppServices } from "@/src/services/appServices";
@@ -25,7 +25,7 @@ const FONT_ASSETS = {
   [FONTS.amiri]: Amiri_400Regular,
   [FONTS.regular]: ReadexPro_400Regular,
   [FONTS.semiBold]: ReadexPro_600SemiBold,
-  ...MaterialIcons.font,
+  ...ICON_FONT,
 };
 
 type Startup =

@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from "dayjs";
 
-import type { Progress, ProgressStatus } from "@/src/types/models";
+import type { Progress } from "@/src/types/models";
 
 type ScheduledReview = { supplicationId: number; dueAt: Dayjs };
 
@@ -21,11 +21,6 @@ function listScheduledReviews(progressRows: readonly Progress[]): ScheduledRevie
 
 function isDue(dueAt: Dayjs, now: Dayjs): boolean {
   return dueAt.valueOf() <= now.valueOf();
-}
-
-export function getProgressStatus(progress: Progress | undefined, now: Dayjs): ProgressStatus {
-  if (!progress?.memorized) return "new";
-  return isDue(dayjs(progress.due_at), now) ? "due" : "memorized";
 }
 
 /** Returns the IDs of the due supplications, oldest `due_at` first. */

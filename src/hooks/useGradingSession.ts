@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { gradeProgress } from "@/src/domain/reviewSchedule";
 import { playHaptic } from "@/src/services/haptics";
-import type { Grade, Progress } from "@/src/types/models";
+import type { Grade, Progress, QuizSession } from "@/src/types/models";
 
 import { findProgress, useProgressValue } from "./useProgress";
 import { useProgressActions } from "./useProgressActions";
@@ -10,7 +10,7 @@ import { useServices } from "./useServices";
 
 export type GradeResult = { supplicationId: number; grade: Grade; previousProgress: Progress };
 
-export type GradingSession = {
+type GradingSession = {
   /** Undefined after the last item. */
   currentId: number | undefined;
   currentIndex: number;
@@ -25,13 +25,13 @@ export function countKnown(results: readonly GradeResult[]): number {
   return results.filter((result) => result.grade === "knew").length;
 }
 
-/** Steps through `supplicationIds` for Review and Quiz. `onComplete` follows the last grade. */
+/** Steps through `supplicationIds` for Review and Quiz. A quiz is stored with its last grade. */
 export function useGradingSession(
   supplicationIds: readonly number[],
-  onComplete?: (results: GradeResult[]) => void,
+  createQuizSession?: (results: GradeResult[]) => QuizSession,
 ): GradingSession {
   const { getNow } = useServices();
-  const { storeProgress } = useProgressActions();
+  const { storeGradedItem, restoreSchedule } = useProgressActions();
   const progressRows = useProgressValue((rows) => rows);
   const [results, setResults] = useState<GradeResult[]>([]);
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -40,15 +40,14 @@ export function useGradingSession(
   const saveGrade = (grade: Grade): boolean => {
     if (currentId === undefined || results.length > currentIndex) return true;
     const previousProgress = findProgress(progressRows, currentId);
-    const isSaved =
-      !previousProgress.memorized ||
-      storeProgress(gradeProgress(previousProgress, grade, getNow()));
-    if (!isSaved) return false;
+    const nextResults = [...results, { supplicationId: currentId, grade, previousProgress }];
+    const isLastItem = nextResults.length === supplicationIds.length;
+    const finishedQuiz = isLastItem ? createQuizSession?.(nextResults) : undefined;
+    if (!storeGradedItem(gradeProgress(previousProgress, grade, getNow()), finishedQuiz))
+      return false;
 
     playHaptic();
-    const nextResults = [...results, { supplicationId: currentId, grade, previousProgress }];
     setResults(nextResults);
-    if (nextResults.length === supplicationIds.length) onComplete?.(nextResults);
     return true;
   };
 
@@ -62,7 +61,7 @@ export function useGradingSession(
     },
     undoLastGrade: () => {
       const lastResult = results.at(-1);
-      if (lastResult && storeProgress(lastResult.previousProgress)) {
+      if (lastResult && restoreSchedule(lastResult.previousProgress)) {
         setResults(results.slice(0, -1));
         setCurrentIndex(results.length - 1);
       }

@@ -8,13 +8,13 @@ import { useServices } from "./useServices";
 
 export const REPETITION_COUNT = 3;
 
-export type RepetitionState =
+type RepetitionState =
   | { phase: "listening" | "paused" | "finished"; repetitionNumber: number }
   | { phase: "repeating"; repetitionNumber: number; pauseMs: number };
 
 type PhraseRepetition = { state: RepetitionState; isRunning: boolean; toggleRunning: () => void };
 
-function pauseState(state: RepetitionState): RepetitionState {
+function toPausedState(state: RepetitionState): RepetitionState {
   return state.phase === "finished"
     ? state
     : { phase: "paused", repetitionNumber: state.repetitionNumber };
@@ -51,7 +51,7 @@ export function usePhraseRepetition(
 
   useEffect(() => {
     const subscription = dependencies.appState.addEventListener("change", (status) => {
-      if (status !== "active") setState(pauseState);
+      if (status !== "active") setState(toPausedState);
     });
     return () => subscription.remove();
   }, [dependencies]);
@@ -64,7 +64,7 @@ export function usePhraseRepetition(
     isRunning,
     toggleRunning: () => {
       const repetitionNumber = state.phase === "finished" ? 1 : state.repetitionNumber;
-      setState(isRunning ? pauseState(state) : { phase: "listening", repetitionNumber });
+      setState(isRunning ? toPausedState(state) : { phase: "listening", repetitionNumber });
     },
   };
 }

@@ -1,9 +1,9 @@
 import dayjs, { type Dayjs } from "dayjs";
 
-import { findNextDueAt, getDueIds } from "@/src/domain/dueReviews";
-import { createProgress } from "@/src/domain/reviewSchedule";
+import { countCalendarDays, findNextDueAt, getDueIds } from "@/src/domain/dueReviews";
+import { createProgress, gradeProgress } from "@/src/domain/reviewSchedule";
 import { readAllProgress } from "@/src/storage/progress";
-import type { Progress } from "@/src/types/models";
+import type { Grade, Progress } from "@/src/types/models";
 
 import { type StoredQuery, useStoredQuery } from "./useStoredQuery";
 
@@ -47,6 +47,15 @@ export function useMemorizedIds(): number[] {
   return useProgressValue((progressRows) =>
     progressRows.filter((row) => row.memorized).map((row) => row.supplication_id),
   );
+}
+
+/** Returns the calendar days until the item's review, after `grade` if given; null if it has none. */
+export function useDaysUntilReview(supplicationId: number, grade?: Grade): number | null {
+  return useProgressValue((progressRows, now) => {
+    const progress = findProgress(progressRows, supplicationId);
+    const { due_at } = grade ? gradeProgress(progress, grade, now) : progress;
+    return due_at === null ? null : countCalendarDays(now, due_at);
+  });
 }
 
 function calculateRefetchDelayMs({ progressRows, nowMs }: ProgressSnapshot): number {

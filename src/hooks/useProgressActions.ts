@@ -1,9 +1,10 @@
 import { markMemorized, unmarkMemorized } from "@/src/domain/reviewSchedule";
-import { resetProgress, saveProgress } from "@/src/storage/progress";
-import type { Progress } from "@/src/types/models";
+import { saveGradedItem } from "@/src/storage/grades";
+import { readAllProgress, resetProgress, saveProgress } from "@/src/storage/progress";
+import type { Progress, QuizSession } from "@/src/types/models";
 
 import { playHaptic } from "@/src/services/haptics";
-import { PROGRESS_QUERY } from "./useProgress";
+import { findProgress, PROGRESS_QUERY } from "./useProgress";
 import { QUIZ_SESSIONS_QUERY } from "./useQuizSessions";
 import { useServices } from "./useServices";
 import { writeAndRefresh } from "./useStoredQuery";
@@ -11,6 +12,9 @@ import { writeAndRefresh } from "./useStoredQuery";
 /** Each action returns false if its write failed. */
 type ProgressActions = {
   storeProgress: (progress: Progress) => boolean;
+  storeGradedItem: (progress: Progress, finishedQuiz: QuizSession | undefined) => boolean;
+  /** Undoes a change to the schedule, and keeps the phrase at which a lesson now resumes. */
+  restoreSchedule: (previousProgress: Progress) => boolean;
   markAsMemorized: (progress: Progress) => boolean;
   unmarkWithUndo: (progress: Progress) => boolean;
   resetAllProgress: () => boolean;
@@ -23,8 +27,21 @@ export function useProgressActions(): ProgressActions {
   const storeProgress = (progress: Progress): boolean =>
     writeAndRefresh(services, [PROGRESS_QUERY], (database) => saveProgress(database, progress));
 
+  const restoreSchedule = (previousProgress: Progress): boolean => {
+    const { lesson_phrase_index } = findProgress(
+      readAllProgress(services.database),
+      previousProgress.supplication_id,
+    );
+    return storeProgress({ ...previousProgress, lesson_phrase_index });
+  };
+
   return {
     storeProgress,
+    restoreSchedule,
+    storeGradedItem: (progress, finishedQuiz) =>
+      writeAndRefresh(services, [PROGRESS_QUERY, QUIZ_SESSIONS_QUERY], (database) =>
+        saveGradedItem(database, progress, finishedQuiz),
+      ),
     markAsMemorized: (progress) => {
       if (!storeProgress(markMemorized(progress, services.getNow()))) return false;
       playHaptic();
@@ -34,7 +51,7 @@ export function useProgressActions(): ProgressActions {
     unmarkWithUndo: (progress) => {
       if (!storeProgress(unmarkMemorized(progress))) return false;
       playHaptic();
-      showMessage("unmarkedMemorized", () => storeProgress(progress));
+      showMessage("unmarkedMemorized", () => restoreSchedule(progress));
       return true;
     },
     resetAllProgress: () => {

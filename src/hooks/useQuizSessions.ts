@@ -1,8 +1,7 @@
-import { readLatestQuizSessions, saveQuizSession } from "@/src/storage/quizSessions";
+import { readLatestQuizSessions } from "@/src/storage/quizSessions";
 import type { QuizSession } from "@/src/types/models";
 
-import { useServices } from "./useServices";
-import { type StoredQuery, useStoredQuery, writeAndRefresh } from "./useStoredQuery";
+import { type StoredQuery, useStoredQuery } from "./useStoredQuery";
 
 const LATEST_SESSION_COUNT = 5;
 
@@ -13,12 +12,4 @@ export const QUIZ_SESSIONS_QUERY: StoredQuery<QuizSession[]> = {
 
 export function useLatestQuizSessions(): QuizSession[] {
   return useStoredQuery(QUIZ_SESSIONS_QUERY, { select: (sessions) => sessions });
-}
-
-export function useStoreQuizSession(): (session: QuizSession) => boolean {
-  const services = useServices();
-  return (session) =>
-    writeAndRefresh(services, [QUIZ_SESSIONS_QUERY], (database) =>
-      saveQuizSession(database, session),
-    );
 }

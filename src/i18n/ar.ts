@@ -101,6 +101,7 @@ export const ar: ArabicStrings = {
   speed: "السرعة",
   decimalSeparator: ".",
   explanationNone: "لا يوجد شرح صوتي لهذا الدعاء",
+  explanationUnavailable: "تعذّر تحميل الشرح",
   explanation_loading: "جارٍ تحميل الشرح…",
   explanation_offline: "يلزم الاتصال بالإنترنت لسماع الشرح",
   explanation_error: "تعذّر تحميل الشرح، أعد المحاولة",

@@ -2,7 +2,7 @@ import type { Language } from "@/src/types/models";
 
 export type Direction = "ltr" | "rtl";
 
-export const DIRECTION_MARKS: Record<Direction, string> = { ltr: "\u200E", rtl: "\u200F" };
+const DIRECTION_MARKS: Record<Direction, string> = { ltr: "\u200E", rtl: "\u200F" };
 
 const LETTER = /\p{L}/u;
 const RTL_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFEFC]/;

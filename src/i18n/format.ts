@@ -4,12 +4,16 @@ import "dayjs/locale/fr";
 import type { Dayjs } from "dayjs";
 
 import type { Source, Supplication } from "@/src/types/catalog";
-import type { UserList } from "@/src/types/models";
+import type { Language, UserList } from "@/src/types/models";
 
 import type { Translation } from "./translation";
 
 export function joinDetails(...details: string[]): string {
   return details.join("\u00A0· ");
+}
+
+export function formatNumberedTitle(supplication: Supplication, language: Language): string {
+  return `${supplication.order}. ${supplication[`title_${language}`]}`;
 }
 
 export function formatSource(source: Source, { t, language }: Translation): string {

@@ -92,6 +92,7 @@ export const fr = {
   speed: "Vitesse",
   decimalSeparator: ",",
   explanationNone: "Pas d’explication audio pour cette invocation",
+  explanationUnavailable: "Explication indisponible",
   explanation_loading: "Chargement de l’explication…",
   explanation_offline: "Connexion Internet requise pour les explications audio",
   explanation_error: "Impossible de charger l’explication, réessayez",
@@ -126,7 +127,7 @@ export const fr = {
   clearFilter: "Retirer le filtre",
 
   // Lists
-  noListsTitle: "Pas encore de liste — créez-en une",
+  noListsTitle: "Pas encore de liste —\ncréez-en une",
   noListsMessage: "Rassemblez les invocations du matin, de la prière ou celles que vous apprenez.",
   createList: "Créer une liste",
   newList: "Nouvelle liste",
@@ -296,8 +297,8 @@ export const fr = {
     "Ni compte, ni publicité, ni mesure d’audience. Votre progression, vos listes et vos réglages restent sur cet appareil, et dans ses sauvegardes système (iCloud ou Google) si vous les avez activées. Internet ne sert que si vous lancez une explication audio\u00A0: elle vient de files.zadapps.info, qui voit alors votre adresse IP et le fichier demandé.",
   transliterationKeyTitle: "Lire la phonétique",
   sound_longVowels: "voyelles longues\u00A0; u se lit «\u00A0ou\u00A0»",
-  sound_hamza: "bref arrêt de la voix",
-  sound_ayn: "son produit en serrant la gorge",
+  sound_hamza: "bref arrêt de la voix, comme dans «\u00A0asʾaluka\u00A0»",
+  sound_ayn: "gorge serrée, comme dans «\u00A0ʿalā\u00A0»",
   sound_h: "h expiré, comme dans l’anglais «\u00A0home\u00A0»",
   sound_pharyngealH: "h soufflé fort, du fond de la gorge",
   sound_kh: "comme la jota espagnole",

@@ -87,7 +87,7 @@ export function createReminderService({
     }
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeReminder(): Promise<void> {
     const wasJustEnabled = shouldRequestPermission;
     shouldRequestPermission = false;
     try {
@@ -101,7 +101,7 @@ export function createReminderService({
 
   /** Runs synchronizations one at a time, so that the last one sees the final setting. */
   function enqueueSynchronization(): Promise<void> {
-    lastSynchronization = lastSynchronization.then(synchronize);
+    lastSynchronization = lastSynchronization.then(synchronizeReminder);
     return lastSynchronization;
   }
 

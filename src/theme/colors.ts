@@ -93,6 +93,6 @@ export const HEADER_CHIP_TINT: Tint = {
   accent: HEADER_COLORS.text,
 };
 
-export const BACKDROP_COLOR = `${DARK_COLORS.background}B3`;
+export const BACKDROP_COLOR = "#00000099";
 export const SHADOW_COLOR = `${DARK_COLORS.background}33`;
 export const RIPPLE_COLOR = `${DARK_COLORS.textMuted}4D`;

@@ -8,6 +8,9 @@ export const FONTS = {
 /** Stacked vowel marks in Amiri are clipped below this line height. */
 export const AMIRI_LINE_HEIGHT_RATIO = 2.25;
 
+/** The system font scale multiplies a size that the reader already chose, so it is limited. */
+export const AMIRI_MAX_SCALE = 1.3;
+
 export const LINE_HEIGHT_RATIOS = { ar: 1.7, fr: 1.45 } as const;
 
 /** `maxScale` limits the system font scale for text that is large already or has a fixed slot. */

@@ -24,7 +24,7 @@ export type Phrase = {
   timing: Timing;
 };
 
-export type GlossaryEntry = { term_ar: string; note_ar: string; note_fr: string };
+type GlossaryEntry = { term_ar: string; note_ar: string; note_fr: string };
 
 export type Source = {
   /** Hadith number in Riyad as-Salihin. */
@@ -39,7 +39,7 @@ export type Source = {
   grader_fr: string;
 };
 
-export type ExplanationCredit = { speaker_ar: string; speaker_fr: string; site: string };
+type ExplanationCredit = { speaker_ar: string; speaker_fr: string; site: string };
 
 export type Reciter = { name_ar: string; name_fr: string };
 

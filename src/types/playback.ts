@@ -6,12 +6,12 @@ export type Track = { supplicationId: number; trackKind: TrackKind };
 export type PlaybackQueue = { listId: string | null; supplicationIds: readonly number[] };
 
 /** Repeat and auto-next apply to "queue" only. "single" plays one recitation, "range" one phrase. */
-export type PlaybackMode = "queue" | "single" | "range";
+type PlaybackMode = "queue" | "single" | "range";
 
 /** The interval of a track that may be played. */
 export type PlaybackRange = { startMs: number; endMs: number };
 
-export type ExplanationStatus = "idle" | "loading" | "ready" | "offline" | "error";
+type ExplanationStatus = "idle" | "loading" | "ready" | "offline" | "error";
 
 export type PlaybackState = {
   queue: PlaybackQueue;

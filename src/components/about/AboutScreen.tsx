@@ -45,7 +45,7 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement 
           <StarPattern />
           <View aria-hidden style={styles.logo}>
             <OutlinedStar size={104}>
-              <ArabicText fontSize={26} allowFontScaling={false} color={HEADER_COLORS.gold}>
+              <ArabicText fontSize={26} maxScale={1} color={HEADER_COLORS.gold}>
                 {TRANSLATIONS.ar.t("appName")}
               </ArabicText>
             </OutlinedStar>

@@ -7,6 +7,7 @@ import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useServices } from "@/src/hooks/useServices";
 import { useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
+import { formatNumberedTitle } from "@/src/i18n/format";
 import type { Supplication } from "@/src/types/catalog";
 import type { ProgressStatus } from "@/src/types/models";
 
@@ -33,7 +34,7 @@ export function CatalogRow({ supplication, status }: Props): ReactElement {
 
   return (
     <Touchable
-      aria-label={`${supplication.order}. ${supplication[`title_${language}`]}, ${statusLabel}`}
+      aria-label={`${formatNumberedTitle(supplication, language)}, ${statusLabel}`}
       onPress={openInReader}
     >
       <SupplicationRow

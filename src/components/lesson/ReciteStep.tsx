@@ -7,7 +7,7 @@ import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { TaskLayout } from "@/src/components/ui/TaskLayout";
-import { getWords } from "@/src/domain/words";
+import { getPunctuatedText, getWords } from "@/src/domain/words";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Phrase, Topic } from "@/src/types/catalog";
@@ -33,8 +33,8 @@ export function ReciteStep({
   const colors = useColors();
   const tint = useTopicTint(topic);
   const words = getWords(phrases);
-  const [revealedIndexes, setRevealedIndexes] = useState<number[]>([]);
-  const isRevealed = revealedIndexes.length === words.length;
+  const [revealedIndices, setRevealedIndices] = useState<number[]>([]);
+  const isRevealed = revealedIndices.length === words.length;
 
   const footer = (
     <ButtonRow>
@@ -45,7 +45,7 @@ export function ReciteStep({
         <Button
           icon="visibility"
           label={t("reveal")}
-          onPress={() => setRevealedIndexes(words.map((_, index) => index))}
+          onPress={() => setRevealedIndices(words.map((_, index) => index))}
         />
       )}
     </ButtonRow>
@@ -63,7 +63,7 @@ export function ReciteStep({
         </AppText>
       </View>
       {isRevealed ? (
-        <WordBoxCard>
+        <WordBoxCard label={words.map(getPunctuatedText).join(" ")}>
           {words.map((word, wordIndex) => (
             <WordBox key={wordIndex} word={word} />
           ))}
@@ -71,9 +71,9 @@ export function ReciteStep({
       ) : (
         <HiddenWordsCard
           words={words}
-          revealedIndexes={revealedIndexes}
+          revealedIndices={revealedIndices}
           tint={tint}
-          onRevealWord={(wordIndex) => setRevealedIndexes([...revealedIndexes, wordIndex])}
+          onRevealWord={(wordIndex) => setRevealedIndices([...revealedIndices, wordIndex])}
         />
       )}
     </TaskLayout>

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NoSearchResults } from "@/src/components/catalog/CatalogEmptyState";
 import { SupplicationList } from "@/src/components/catalog/SupplicationList";
@@ -12,11 +11,13 @@ import { SearchField } from "@/src/components/ui/SearchField";
 import { TopBar } from "@/src/components/ui/TopBar";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
+import { useBottomMargin } from "@/src/hooks/useBottomMargin";
 import { useListActions } from "@/src/hooks/useListActions";
 import { useList } from "@/src/hooks/useLists";
 import { useSearchResults } from "@/src/hooks/useSearchResults";
 import { useTranslation } from "@/src/hooks/useTranslation";
-import { PADDED_COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
+import { formatNumberedTitle } from "@/src/i18n/format";
+import { PADDED_COLUMN } from "@/src/theme/layout";
 import type { Supplication } from "@/src/types/catalog";
 
 export function SupplicationPickerScreen({
@@ -24,7 +25,7 @@ export function SupplicationPickerScreen({
   navigation,
 }: ScreenProps<"SupplicationPicker">): ReactElement | null {
   const { t, language } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
   const list = useList(route.params.listId);
   const { toggleItem } = useListActions();
   const [query, setQuery] = useState("");
@@ -37,7 +38,7 @@ export function SupplicationPickerScreen({
       <Touchable
         role="checkbox"
         aria-checked={isInList}
-        aria-label={`${supplication.order}. ${supplication[`title_${language}`]}`}
+        aria-label={formatNumberedTitle(supplication, language)}
         onPress={() => toggleItem(list, supplication.id)}
         style={styles.row}
       >
@@ -61,7 +62,7 @@ export function SupplicationPickerScreen({
         />
         <MessageBar />
       </View>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN) }]}>
+      <View style={[styles.footer, { paddingBottom: bottomMargin }]}>
         <Button label={t("done")} onPress={() => navigation.goBack()} />
       </View>
     </KeyboardAvoidingView>

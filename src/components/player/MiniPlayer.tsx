@@ -26,9 +26,8 @@ function TrackSubtitle({ supplication }: { supplication: Supplication }): ReactE
   );
 
   const getSubtitle = (): string => {
-    if (explanationStatus === "loading" || explanationStatus === "error") {
-      return t(`explanation_${explanationStatus}`);
-    }
+    if (explanationStatus === "loading") return t("explanation_loading");
+    if (explanationStatus === "error") return t("explanationUnavailable");
     if (listName !== null && trackKind === "recitation")
       return joinDetails(listName, positionLabel);
     return joinDetails(t(`track_${trackKind}`), time);

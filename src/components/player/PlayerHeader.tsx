@@ -104,8 +104,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 4,
   },
-  selector: { flex: 1, maxWidth: 320 },
-  spacer: { width: TOUCH_TARGET },
+  selector: { flexGrow: 1, flexBasis: 240, maxWidth: 320 },
+  spacer: { width: TOUCH_TARGET, flexShrink: 1 },
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16 },
   badge: { alignSelf: "center", paddingVertical: 12 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RecitedText } from "@/src/components/text/RecitedText";
+import { RecitedPhrases } from "@/src/components/text/RecitedText";
 import { AutoScrollView } from "@/src/components/ui/AutoScrollView";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { usePlayerSupplication } from "@/src/hooks/usePlayback";
@@ -25,7 +25,8 @@ export function PlayerSheet(): ReactElement {
   return (
     <Sheet
       label={t("player")}
-      fullColor={backgroundColor}
+      isFullHeight
+      backgroundColor={backgroundColor}
       footer={
         <>
           <ExplanationNotice supplicationId={supplication.id} />
@@ -38,10 +39,10 @@ export function PlayerSheet(): ReactElement {
       }
     >
       <PlayerTopBar supplication={supplication} />
-      <AutoScrollView key={supplication.id} yieldsToUser alwaysBounceVertical={false}>
+      <AutoScrollView key={supplication.id} alwaysBounceVertical={false}>
         <TrackHeading supplication={supplication} />
         <View style={styles.text}>
-          <RecitedText
+          <RecitedPhrases
             supplication={supplication}
             color={HEADER_COLORS.text}
             highlight={HIGHLIGHT}

@@ -60,12 +60,7 @@ export function ForecastCard(): ReactElement {
                 </AppText>
               )}
               <View style={[styles.bar, barStyle]} />
-              <AppText
-                variant="iconLabel"
-                allowFontScaling={false}
-                color={HEADER_COLORS.text}
-                isCentered
-              >
+              <AppText variant="iconLabel" maxScale={1} color={HEADER_COLORS.text} isCentered>
                 {isToday ? t("todayShort") : formatDate(date, "ddd", translation)}
               </AppText>
             </View>

@@ -4,13 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
-import { useSetting } from "@/src/hooks/useSetting";
 import { useColors, useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { BUTTON_RADIUS, TOUCH_TARGET } from "@/src/theme/layout";
 
-/** Above this size, four options no longer fit under the text on a small phone. */
-const MAX_OPTION_FONT_SIZE = 28;
+/** Fixed, because four larger options would not fit under the text on a small phone. */
+const OPTION_FONT_SIZE = 28;
 
 const VERDICT_APPEARANCE = {
   correctWord: { tone: "primary", icon: "check-circle" },
@@ -25,7 +24,6 @@ function Option({ option, verdict, onPress }: OptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const tints = useTints();
-  const fontSize = Math.min(useSetting("ar_font_pt"), MAX_OPTION_FONT_SIZE);
   const appearance = verdict && VERDICT_APPEARANCE[verdict];
   const tint = appearance && tints[appearance.tone];
 
@@ -41,7 +39,7 @@ function Option({ option, verdict, onPress }: OptionProps): ReactElement {
         },
       ]}
     >
-      <ArabicText fontSize={fontSize} color={tint?.accent} maxFontSizeMultiplier={1}>
+      <ArabicText fontSize={OPTION_FONT_SIZE} color={tint?.accent} maxScale={1}>
         {option}
       </ArabicText>
       {appearance && tint && (

@@ -93,7 +93,7 @@ export function GapQuestion({ words, topic, prompt, onAnswered, onContinue }: Pr
         words={words}
         gaps={gaps}
         currentGapIndex={gapIndex}
-        missedGapIndexes={new Set(wrongOptionsByGap.keys())}
+        missedGapIndices={new Set(wrongOptionsByGap.keys())}
         tint={tint}
       />
     </TaskLayout>

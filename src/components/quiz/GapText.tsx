@@ -5,11 +5,12 @@ import { WordBox, WordBoxCard } from "@/src/components/text/WordBox";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
 import type { Gap } from "@/src/domain/gapQuestion";
+import { useFontScale } from "@/src/hooks/useFontScale";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useColors, useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Tint } from "@/src/theme/colors";
-import { AMIRI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
+import { AMIRI_LINE_HEIGHT_RATIO, AMIRI_MAX_SCALE } from "@/src/theme/typography";
 import type { Word } from "@/src/types/catalog";
 
 /** Every blank has the same width, so that it gives no clue to its word. */
@@ -19,8 +20,9 @@ function Blank({ word, currentTint }: { word: Word; currentTint?: Tint }): React
   const { t } = useTranslation();
   const colors = useColors();
   const fontSize = useSetting("ar_font_pt");
+  const em = fontSize * useFontScale(AMIRI_MAX_SCALE);
   return (
-    <View style={[styles.blankRow, { minHeight: Math.ceil(fontSize * AMIRI_LINE_HEIGHT_RATIO) }]}>
+    <View style={[styles.blankRow, { minHeight: Math.ceil(em * AMIRI_LINE_HEIGHT_RATIO) }]}>
       <View
         accessible
         role="img"
@@ -28,8 +30,8 @@ function Blank({ word, currentTint }: { word: Word; currentTint?: Tint }): React
         style={[
           styles.blank,
           {
-            width: fontSize * BLANK_WIDTH_EM,
-            height: fontSize * 1.25,
+            width: em * BLANK_WIDTH_EM,
+            height: em * 1.25,
             backgroundColor: currentTint?.container ?? colors.surfaceMuted,
             borderColor: currentTint?.accent ?? colors.surfaceMuted,
           },
@@ -45,7 +47,7 @@ type Props = {
   gaps: readonly Gap[];
   /** Equal to the length of `gaps` once all are filled. */
   currentGapIndex: number;
-  missedGapIndexes: ReadonlySet<number>;
+  missedGapIndices: ReadonlySet<number>;
   tint: Tint;
 };
 
@@ -53,16 +55,25 @@ export function GapText({
   words,
   gaps,
   currentGapIndex,
-  missedGapIndexes,
+  missedGapIndices,
   tint,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const tints = useTints();
+  const findGapIndex = (wordIndex: number): number =>
+    gaps.findIndex((gap) => gap.wordIndex === wordIndex);
+
+  const getWordLabel = (word: Word, wordIndex: number): string => {
+    const gapIndex = findGapIndex(wordIndex);
+    if (gapIndex < currentGapIndex) return word.text_ar;
+    return `(${t(gapIndex === currentGapIndex ? "currentGap" : "gap")})`;
+  };
 
   const renderWord = (word: Word, wordIndex: number): ReactElement => {
-    const gapIndex = gaps.findIndex((gap) => gap.wordIndex === wordIndex);
+    const gapIndex = findGapIndex(wordIndex);
     if (gapIndex === -1) return <WordBox key={wordIndex} word={word} />;
 
-    const isMissed = missedGapIndexes.has(gapIndex);
+    const isMissed = missedGapIndices.has(gapIndex);
     const isCurrent = gapIndex === currentGapIndex;
     return (
       <ScrollTarget key={wordIndex} isActive={isCurrent}>
@@ -75,7 +86,9 @@ export function GapText({
     );
   };
 
-  return <WordBoxCard>{words.map(renderWord)}</WordBoxCard>;
+  return (
+    <WordBoxCard label={words.map(getWordLabel).join(" ")}>{words.map(renderWord)}</WordBoxCard>
+  );
 }
 
 const styles = StyleSheet.create({

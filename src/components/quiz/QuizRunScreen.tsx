@@ -8,7 +8,6 @@ import { getWords } from "@/src/domain/words";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { countKnown, useGradingSession } from "@/src/hooks/useGradingSession";
 import { usePauseOnMount } from "@/src/hooks/usePlayback";
-import { useStoreQuizSession } from "@/src/hooks/useQuizSessions";
 import { useServices } from "@/src/hooks/useServices";
 import { useTranslation } from "@/src/hooks/useTranslation";
 
@@ -18,23 +17,21 @@ export function QuizRunScreen({ route }: ScreenProps<"QuizRun">): ReactElement {
   const { scope, listId, mode, supplicationIds } = route.params;
   const { getSupplication, getNow, dependencies } = useServices();
   const { t } = useTranslation();
-  const storeQuizSession = useStoreQuizSession();
   const [startedAt] = useState(() => getNow().format());
   const total = supplicationIds.length;
   usePauseOnMount();
 
   const { currentId, currentIndex, results, saveGrade, saveGradeAndAdvance } = useGradingSession(
     supplicationIds,
-    (finalResults) =>
-      storeQuizSession({
-        id: dependencies.createUuid(),
-        scope,
-        list_id: listId,
-        mode,
-        started_at: startedAt,
-        score: countKnown(finalResults),
-        total,
-      }),
+    (finalResults) => ({
+      id: dependencies.createUuid(),
+      scope,
+      list_id: listId,
+      mode,
+      started_at: startedAt,
+      score: countKnown(finalResults),
+      total,
+    }),
   );
 
   if (currentId === undefined) return <SessionResults results={results} />;

@@ -15,7 +15,7 @@ export function ReaderPage({ supplication }: { supplication: Supplication }): Re
   return (
     <>
       <PinnedHeader supplication={supplication} />
-      <AutoScrollView yieldsToUser showsVerticalScrollIndicator={false}>
+      <AutoScrollView showsVerticalScrollIndicator={false}>
         <TitleHeader supplication={supplication} />
         <View style={styles.content}>
           <SupplicationCard supplication={supplication} />

@@ -3,9 +3,7 @@ import type { ReactElement } from "react";
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
-import { countCalendarDays } from "@/src/domain/dueReviews";
-import { gradeProgress } from "@/src/domain/reviewSchedule";
-import { findProgress, useProgressValue } from "@/src/hooks/useProgress";
+import { useDaysUntilReview } from "@/src/hooks/useProgress";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { formatRelativeDay } from "@/src/i18n/format";
@@ -17,10 +15,7 @@ function GradeButton({ supplicationId, grade, onGrade }: Props & { grade: Grade 
   const translation = useTranslation();
   const { t } = translation;
   const colors = useColors();
-  const dayCount = useProgressValue((progressRows, now) => {
-    const { due_at } = gradeProgress(findProgress(progressRows, supplicationId), grade, now);
-    return due_at === null ? null : countCalendarDays(now, due_at);
-  });
+  const dayCount = useDaysUntilReview(supplicationId, grade);
 
   return (
     <>

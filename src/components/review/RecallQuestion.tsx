@@ -6,7 +6,6 @@ import { Button } from "@/src/components/ui/Button";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { TaskLayout } from "@/src/components/ui/TaskLayout";
 import { getWords } from "@/src/domain/words";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Supplication } from "@/src/types/catalog";
@@ -26,7 +25,6 @@ export function RecallQuestion({ supplication, onGrade }: Props): ReactElement {
   const [hintCount, setHintCount] = useState(0);
   const [isRevealed, setIsRevealed] = useState(false);
   const words = getWords(supplication.phrases);
-  useAnnouncement(words[hintCount - 1]?.text_ar ?? null);
 
   const hiddenActions = (
     <ButtonRow>
@@ -59,7 +57,7 @@ export function RecallQuestion({ supplication, onGrade }: Props): ReactElement {
         <>
           <HiddenWordsCard
             words={words}
-            revealedIndexes={Array.from({ length: hintCount }, (_, index) => index)}
+            revealedIndices={Array.from({ length: hintCount }, (_, index) => index)}
             tint={tint}
           />
           <AppText fontSize={14} color={colors.textMuted} isCentered>

@@ -5,9 +5,8 @@ import { Chip } from "@/src/components/ui/Chip";
 import { Icon } from "@/src/components/ui/Icon";
 import { Row } from "@/src/components/ui/Row";
 import { StarBadge } from "@/src/components/ui/StarBadge";
-import { countCalendarDays } from "@/src/domain/dueReviews";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
-import { findProgress, useProgressValue } from "@/src/hooks/useProgress";
+import { useDaysUntilReview } from "@/src/hooks/useProgress";
 import { useServices } from "@/src/hooks/useServices";
 import { useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
@@ -25,10 +24,7 @@ export function ResultRow({ supplicationId, grade }: Props): ReactElement {
   const { t, language } = translation;
   const tints = useTints();
   const title = supplication[`title_${language}`];
-  const dayCount = useProgressValue((progressRows, now) => {
-    const { due_at } = findProgress(progressRows, supplicationId);
-    return due_at === null ? null : countCalendarDays(now, due_at);
-  });
+  const dayCount = useDaysUntilReview(supplicationId);
 
   return (
     <View>

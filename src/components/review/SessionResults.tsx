@@ -42,7 +42,7 @@ function ScoreBanner({ score, total }: { score: number; total: number }): ReactE
             variant="title"
             language="fr"
             fontSize={total < 10 ? 40 : 28}
-            allowFontScaling={false}
+            maxScale={1}
             color={HEADER_COLORS.gold}
           >
             {`${score}/${total}`}

@@ -1,9 +1,11 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useAppliedColorScheme } from "@/src/hooks/useAppliedColorScheme";
+import { FontScaleContext } from "@/src/hooks/useFontScale";
 import { ColorSchemeContext } from "@/src/hooks/useTheme";
 import { TranslationContext } from "@/src/hooks/useTranslation";
 import { TRANSLATIONS } from "@/src/i18n/translation";
@@ -21,6 +23,8 @@ type Props = PropsWithChildren<{
 export function RootView({ appearance, language, theme, children }: Props): ReactElement {
   const colorScheme = useAppliedColorScheme(appearance, theme);
   const translation = TRANSLATIONS[language];
+  const { fontScale } = useWindowDimensions();
+  const systemBarStyle = colorScheme === "dark" ? "light" : "dark";
   return (
     <ColorSchemeContext value={colorScheme}>
       <TranslationContext value={translation}>
@@ -32,8 +36,9 @@ export function RootView({ appearance, language, theme, children }: Props): Reac
             { direction: translation.direction, backgroundColor: COLORS[colorScheme].background },
           ]}
         >
-          <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
-          {children}
+          <StatusBar style={systemBarStyle} />
+          <NavigationBar style={systemBarStyle} />
+          <FontScaleContext value={fontScale}>{children}</FontScaleContext>
         </GestureHandlerRootView>
       </TranslationContext>
     </ColorSchemeContext>

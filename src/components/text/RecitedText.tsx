@@ -18,6 +18,8 @@ type Props = {
 
 /** A nested Text cannot be measured, so a longer entry needs one block per phrase to scroll to. */
 const MAX_RUNNING_TEXT_WORDS = 20;
+/** Above this size, fewer words fit on the screen. */
+const RUNNING_TEXT_FONT_PT = 28;
 
 /** `phrases` as one paragraph, with the word being recited highlighted. */
 export function RecitedParagraph({
@@ -33,15 +35,15 @@ export function RecitedParagraph({
   const highlightStyle = { color: highlight.accent, backgroundColor: highlight.container };
 
   return (
-    <ScrollTarget isActive={spokenText !== null}>
+    <ScrollTarget isActive={spokenText !== null} pausesOnManualScroll>
       <ArabicText fontSize={fontSize} color={color}>
-        {phrases.map((phrase, paragraphIndex) =>
+        {phrases.map((phrase, indexInParagraph) =>
           phrase.words.map((word, wordIndex) => {
             const isSpoken = spokenText === word || spokenText === phrase;
             const phraseIndex = supplication.phrases.indexOf(phrase);
             return (
               <Fragment key={`${phraseIndex}:${wordIndex}`}>
-                {paragraphIndex + wordIndex > 0 && " "}
+                {indexInParagraph + wordIndex > 0 && " "}
                 <Text
                   testID={isSpoken ? "spoken-word" : undefined}
                   style={isSpoken && highlightStyle}
@@ -58,17 +60,24 @@ export function RecitedParagraph({
   );
 }
 
-/** A supplication's whole text, which follows its recitation. */
-export function RecitedText(props: Props): ReactElement {
-  const { phrases } = props.supplication;
-  if (getWords(phrases).length <= MAX_RUNNING_TEXT_WORDS) {
-    return <RecitedParagraph {...props} phrases={phrases} />;
-  }
+/** One paragraph per phrase, so that the phrase being recited can scroll into view. */
+export function RecitedPhrases(props: Props): ReactElement {
   return (
     <>
-      {phrases.map((phrase, phraseIndex) => (
+      {props.supplication.phrases.map((phrase, phraseIndex) => (
         <RecitedParagraph key={phraseIndex} {...props} phrases={[phrase]} />
       ))}
     </>
+  );
+}
+
+/** A supplication's whole text: one paragraph if it is short, otherwise one per phrase. */
+export function RecitedText(props: Props): ReactElement {
+  const { phrases } = props.supplication;
+  const areaRatio = Math.max(1, useSetting("ar_font_pt") / RUNNING_TEXT_FONT_PT) ** 2;
+  return getWords(phrases).length * areaRatio <= MAX_RUNNING_TEXT_WORDS ? (
+    <RecitedParagraph {...props} phrases={phrases} />
+  ) : (
+    <RecitedPhrases {...props} />
   );
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Card } from "@/src/components/ui/Card";
@@ -9,14 +9,22 @@ import { useColors } from "@/src/hooks/useTheme";
 import type { Tint } from "@/src/theme/colors";
 import type { Word } from "@/src/types/catalog";
 
-/** A card that lays `WordBox` children out as an Arabic paragraph. */
-export function WordBoxCard({
-  children,
-  ...viewProps
-}: PropsWithChildren<ViewProps>): ReactElement {
+type CardProps = PropsWithChildren<{
+  label: string;
+  /** Lets a screen reader reach the words, which it otherwise replaces with `label`. */
+  hasControls?: boolean;
+}>;
+
+/**
+ * Lays `WordBox` children out as an Arabic paragraph. In the French interface a screen reader would
+ * read each line of boxes backward, so `label` gives the text in order.
+ */
+export function WordBoxCard({ label, hasControls, children }: CardProps): ReactElement {
   return (
-    <Card style={styles.card} {...viewProps}>
-      <View style={[styles.paragraph, { direction: "rtl" }]}>{children}</View>
+    <Card accessible={!hasControls} role="group" aria-label={label} style={styles.card}>
+      <View collapsable={false} style={[styles.paragraph, { direction: "rtl" }]}>
+        {children}
+      </View>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
+import { useFontScale } from "@/src/hooks/useFontScale";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { getDirection, markParagraph } from "@/src/i18n/bidi";
@@ -12,6 +13,8 @@ export type AppTextProps = Omit<TextProps, "children"> & {
   variant?: TextVariant;
   color?: string;
   fontSize?: number;
+  /** Replaces the variant's limit on the system font scale. */
+  maxScale?: number;
   isCentered?: boolean;
   /** The language of `children`, if it can differ from the interface language. */
   language?: Language;
@@ -35,6 +38,7 @@ export function AppText({
   variant = "body",
   color,
   fontSize,
+  maxScale,
   isCentered,
   language,
   style,
@@ -44,17 +48,17 @@ export function AppText({
   const translation = useTranslation();
   const textLanguage = language ?? translation.language;
   const direction = getDirection(textLanguage);
-  const { fontFamily, fontSize: variantFontSize, maxScale } = TEXT_VARIANTS[variant];
-  const size = fontSize ?? variantFontSize;
+  const defaults = TEXT_VARIANTS[variant];
+  const size = (fontSize ?? defaults.fontSize) * useFontScale(maxScale ?? defaults.maxScale);
 
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      allowFontScaling={false}
       accessibilityLanguage={textLanguage}
       style={[
         isCentered ? styles.centered : styles.start,
         {
-          fontFamily,
+          fontFamily: defaults.fontFamily,
           fontSize: size,
           lineHeight: Math.round(size * LINE_HEIGHT_RATIOS[textLanguage]),
           color: color ?? colors.text,

@@ -1,33 +1,38 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
+import { useFontScale } from "@/src/hooks/useFontScale";
 import { useColors } from "@/src/hooks/useTheme";
-import { AMIRI_LINE_HEIGHT_RATIO, FONTS } from "@/src/theme/typography";
+import { AMIRI_LINE_HEIGHT_RATIO, AMIRI_MAX_SCALE, FONTS } from "@/src/theme/typography";
 
-type Props = TextProps & { fontSize: number; color?: string; isStartAligned?: boolean };
-
-/** The system font scale multiplies a size that the reader already chose, so it is limited. */
-const MAX_FONT_SCALE = 1.3;
+type Props = TextProps & {
+  fontSize: number;
+  maxScale?: number;
+  color?: string;
+  isStartAligned?: boolean;
+};
 
 /** Vowelled text in Amiri. It starts with an Arabic letter, so it needs no direction mark. */
 export function ArabicText({
   fontSize,
+  maxScale = AMIRI_MAX_SCALE,
   color,
   isStartAligned,
   style,
   ...textProps
 }: Props): ReactElement {
   const colors = useColors();
+  const size = fontSize * useFontScale(maxScale);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       accessibilityLanguage="ar"
       style={[
         styles.text,
         isStartAligned && styles.start,
         {
-          fontSize,
-          lineHeight: Math.ceil(fontSize * AMIRI_LINE_HEIGHT_RATIO),
+          fontSize: size,
+          lineHeight: Math.ceil(size * AMIRI_LINE_HEIGHT_RATIO),
           color: color ?? colors.text,
           direction: "rtl",
         },

@@ -16,19 +16,12 @@ import { calculateRevealOffset } from "@/src/domain/revealOffset";
 const SCROLL_ANIMATION_MS = 700;
 const MANUAL_SCROLL_TIMEOUT_MS = 3000;
 
-const ScrollIntoViewContext = createContext<((target: View) => void) | null>(null);
+type ScrollIntoView = (target: View, pausesOnManualScroll: boolean) => void;
 
-type Props = ScrollViewProps & {
-  /** Suspends automatic scrolling while the user scrolls, and for a moment after. */
-  yieldsToUser?: boolean;
-};
+const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
 
 /** A vertical scroll view that keeps its active `ScrollTarget` visible. */
-export function AutoScrollView({
-  yieldsToUser,
-  children,
-  ...scrollViewProps
-}: Props): ReactElement {
+export function AutoScrollView({ children, ...scrollViewProps }: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
@@ -39,10 +32,10 @@ export function AutoScrollView({
   const isDraggingRef = useRef(false);
   const isMotionReduced = useReducedMotion();
 
-  const scrollIntoView = (target: View): void => {
+  const scrollIntoView: ScrollIntoView = (target, pausesOnManualScroll) => {
     const isUserScrolling =
       isDraggingRef.current || Date.now() - manualScrollAtRef.current < MANUAL_SCROLL_TIMEOUT_MS;
-    if (!contentRef.current || (yieldsToUser && isUserScrolling)) return;
+    if (!contentRef.current || (pausesOnManualScroll && isUserScrolling)) return;
 
     target.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = { top: scrollOffsetRef.current, height: viewportHeight };
@@ -79,17 +72,24 @@ export function AutoScrollView({
   );
 }
 
+type TargetProps = ViewProps & {
+  isActive: boolean;
+  /** Skips the automatic scroll while the user scrolls, and for a moment after. */
+  pausesOnManualScroll?: boolean;
+};
+
 /** Scrolls into view when `isActive` becomes true. */
 export function ScrollTarget({
   isActive,
+  pausesOnManualScroll = false,
   ...viewProps
-}: ViewProps & { isActive: boolean }): ReactElement {
+}: TargetProps): ReactElement {
   const scrollIntoView = use(ScrollIntoViewContext);
   const targetRef = useRef<View>(null);
 
   useEffect(() => {
-    if (isActive && targetRef.current) scrollIntoView?.(targetRef.current);
-  }, [isActive, scrollIntoView]);
+    if (isActive && targetRef.current) scrollIntoView?.(targetRef.current, pausesOnManualScroll);
+  }, [isActive, pausesOnManualScroll, scrollIntoView]);
 
   return <View ref={targetRef} collapsable={false} {...viewProps} />;
 }

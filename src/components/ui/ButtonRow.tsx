@@ -1,12 +1,18 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-/** Lays its children out side by side, in equal widths. */
+import { useFontScale } from "@/src/hooks/useFontScale";
+
+/** Above this system font scale, a label no longer fits half of a small phone's width. */
+const MAX_SIDE_BY_SIDE_SCALE = 1.2;
+
+/** Lays its children out side by side in equal widths, or stacks them if the text is large. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  const isStacked = useFontScale() > MAX_SIDE_BY_SIDE_SCALE;
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {Children.map(children, (child) => (
-        <View style={styles.cell}>{child}</View>
+        <View style={[styles.cell, !isStacked && styles.rowCell]}>{child}</View>
       ))}
     </View>
   );
@@ -14,5 +20,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 12 },
-  cell: { flex: 1, gap: 4 },
+  stack: { gap: 8 },
+  cell: { gap: 4 },
+  rowCell: { flex: 1 },
 });

@@ -24,8 +24,15 @@ export function ChipLabel({ label, icon, tint, isCompact }: LabelProps): ReactEl
   const { neutral } = useTints();
   const { container, accent } = tint ?? neutral;
   return (
-    <View style={[styles.chip, isCompact && styles.compact, { backgroundColor: container }]}>
-      {icon && <Icon name={icon} color={accent} size={isCompact ? 14 : 18} />}
+    <View
+      style={[
+        styles.chip,
+        icon && styles.withIcon,
+        isCompact && styles.compact,
+        { backgroundColor: container },
+      ]}
+    >
+      {icon && <Icon name={icon} color={accent} size={isCompact ? 14 : 16} />}
       <AppText
         variant={tint && !isCompact ? "controlStrong" : "control"}
         fontSize={isCompact ? 12 : undefined}
@@ -65,8 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     flexDirection: "row",
     alignItems: "center",
-    gap: 4,
   },
+  withIcon: { paddingHorizontal: 10, gap: 3 },
   compact: { minHeight: 26, paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

@@ -17,7 +17,14 @@ export function DoubleTapGuard({ stepKey, style, ...viewProps }: Props): ReactEl
     return () => clearTimeout(timer);
   }, [stepKey]);
 
-  return <View style={[style, enabledKey !== stepKey && styles.blocked]} {...viewProps} />;
+  // Without `collapsable`, each change would move the native controls and drop their focus.
+  return (
+    <View
+      collapsable={false}
+      style={[style, enabledKey !== stepKey && styles.blocked]}
+      {...viewProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,16 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import type { ComponentProps, ReactElement } from "react";
+import createIconSet from "@expo/vector-icons/createIconSet";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import glyphMap from "@/assets/fonts/icons.json";
 import { useTranslation } from "@/src/hooks/useTranslation";
 
-export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+/** To add an icon, list it in scripts/generateIcons.ts and run `npm run icons:build`. */
+export type IconName = keyof typeof glyphMap;
+
+const MaterialIcons = createIconSet(glyphMap, "icons", require("@/assets/fonts/icons.ttf"));
+
+export const ICON_FONT = MaterialIcons.font;
 
 type Props = { name: IconName; color: string; size?: number };
 

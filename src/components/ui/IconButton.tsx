@@ -22,7 +22,7 @@ export function IconButton({
   color,
   backgroundColor,
   size = TOUCH_TARGET,
-  iconSize = size / 2,
+  iconSize,
   ...touchableProps
 }: Props): ReactElement {
   const colors = useColors();
@@ -35,7 +35,7 @@ export function IconButton({
       ]}
       {...touchableProps}
     >
-      <Icon name={icon} color={color ?? colors.text} size={iconSize} />
+      <Icon name={icon} color={color ?? colors.text} size={iconSize ?? size / 2} />
     </Touchable>
   );
 }

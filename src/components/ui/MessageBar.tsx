@@ -14,7 +14,7 @@ import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
 const MESSAGE_TIMEOUT_MS = 4000;
-const UNDO_TIMEOUT_MS = 8000;
+const UNDO_TIMEOUT_MS = 10_000;
 
 function VisibleMessage({ message }: { message: Message }): ReactElement {
   const { dismissMessage } = useServices().messageStore;
@@ -30,7 +30,7 @@ function VisibleMessage({ message }: { message: Message }): ReactElement {
 
   return (
     <View role="alert" style={[styles.bar, { backgroundColor: colors.text }]}>
-      <AppText variant="caption" fontSize={14} color={colors.background} style={styles.text}>
+      <AppText variant="control" fontSize={14} color={colors.background} style={styles.text}>
         {t(textKey)}
       </AppText>
       {onUndo && (

@@ -17,7 +17,7 @@ export function Notice({ icon, text, tint, children }: Props): ReactElement {
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: tint.container }]}>
       <Icon name={icon} color={tint.accent} size={20} />
-      <AppText variant="caption" fontSize={14} color={tint.accent} style={styles.text}>
+      <AppText variant="control" fontSize={14} color={tint.accent} style={styles.text}>
         {text}
       </AppText>
       {children}

@@ -48,6 +48,7 @@ export function SegmentedControl<Value extends string>({
             key={value}
             role="radio"
             aria-label={getLabel(value)}
+            accessibilityHint={label}
             aria-checked={isSelected}
             disabled={value === disabledValue}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}

@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useBottomMargin } from "@/src/hooks/useBottomMargin";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { BACKDROP_COLOR } from "@/src/theme/colors";
@@ -29,8 +30,9 @@ import { MessageBar } from "./MessageBar";
 
 type Props = PropsWithChildren<{
   label: string;
-  /** Makes the sheet full height in this color, without the drag handle. */
-  fullColor?: string;
+  /** A full-height sheet has no drag handle. */
+  isFullHeight?: boolean;
+  backgroundColor?: string;
   footer?: ReactNode;
 }>;
 
@@ -41,14 +43,26 @@ const DISMISS_VELOCITY = 800;
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 
 /** The frame of every `transparentModal` route. It closes by drag, backdrop and Android back. */
-export function Sheet({ label, fullColor, footer, children }: Props): ReactElement {
+export function Sheet({
+  label,
+  isFullHeight,
+  backgroundColor,
+  footer,
+  children,
+}: Props): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
   const translateY = useSharedValue(useWindowDimensions().height / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
-  const dismissSheet = (): void => navigation.goBack();
+
+  const dismissSheet = (): void => {
+    navigation.goBack();
+    // A sheet with unsaved text refuses to close.
+    if (navigation.isFocused()) translateY.set(withTiming(0, SLIDE));
+  };
 
   useEffect(() => translateY.set(withTiming(0, SLIDE)), [translateY]);
 
@@ -56,11 +70,10 @@ export function Sheet({ label, fullColor, footer, children }: Props): ReactEleme
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
     .failOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
     .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)
-        scheduleOnRN(dismissSheet);
-      // Also after a dismissal, which a sheet with unsaved text can refuse.
-      translateY.set(withTiming(0, SLIDE));
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      const isDismissal = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isCompleted && isDismissal) scheduleOnRN(dismissSheet);
+      else translateY.set(withTiming(0, SLIDE));
     });
 
   return (
@@ -68,25 +81,32 @@ export function Sheet({ label, fullColor, footer, children }: Props): ReactEleme
       behavior="padding"
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={dismissSheet}
       style={styles.screen}
     >
       <LightStatusBar />
       <View style={[styles.frame, { paddingTop: insets.top + 8 }]}>
+        <Pressable
+          role="button"
+          aria-label={t("close")}
+          onPress={dismissSheet}
+          style={styles.backdrop}
+        />
         <GestureDetector gesture={dragGesture}>
           <Animated.View
             style={[
               styles.sheet,
-              fullColor !== undefined && styles.fullHeight,
+              isFullHeight && styles.fullHeight,
               {
-                backgroundColor: fullColor ?? colors.surface,
-                paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
+                backgroundColor: backgroundColor ?? colors.surface,
+                paddingBottom: bottomMargin,
               },
               slideStyle,
             ]}
           >
-            {!fullColor && <View style={[styles.handle, { backgroundColor: colors.border }]} />}
+            {!isFullHeight && <View style={[styles.handle, { backgroundColor: colors.border }]} />}
             <View style={styles.body}>
               {children}
               <MessageBar />
@@ -94,13 +114,6 @@ export function Sheet({ label, fullColor, footer, children }: Props): ReactEleme
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </GestureDetector>
-        {/* After the sheet, so that the screen reader starts on the content. */}
-        <Pressable
-          role="button"
-          aria-label={t("close")}
-          onPress={dismissSheet}
-          style={styles.backdrop}
-        />
       </View>
     </KeyboardAvoidingView>
   );
@@ -134,7 +147,6 @@ const styles = StyleSheet.create({
   backdrop: { position: "absolute", inset: 0 },
   sheet: {
     ...COLUMN,
-    zIndex: 1,
     flexShrink: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,

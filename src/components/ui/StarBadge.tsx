@@ -17,7 +17,7 @@ export function StarBadge({ supplication, size = 44, isOnHeader }: Props): React
       variant="label"
       language="fr"
       fontSize={Math.round(size / 3)}
-      allowFontScaling={false}
+      maxScale={1}
       color={isOnHeader ? HEADER_COLORS.gold : tint.accent}
     >
       {String(supplication.order)}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PADDED_COLUMN } from "@/src/theme/layout";
@@ -13,7 +13,7 @@ type Props = PropsWithChildren<{ title: string; trailing?: ReactNode }>;
 export function TabScreen({ title, trailing, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <AppText role="heading" variant="title" style={styles.title}>
           {title}
@@ -22,7 +22,7 @@ export function TabScreen({ title, trailing, children }: Props): ReactElement {
       </View>
       {children}
       <MessageBar />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { PADDED_COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
+import { useBottomMargin } from "@/src/hooks/useBottomMargin";
+import { PADDED_COLUMN } from "@/src/theme/layout";
 
 import { AutoScrollView } from "./AutoScrollView";
 import { DoubleTapGuard } from "./DoubleTapGuard";
@@ -18,8 +18,7 @@ type Props = PropsWithChildren<{
 
 /** Scrolling content above actions that stay within thumb reach, for a screen without tabs. */
 export function TaskLayout({ banner, footer, footerKey = 0, children }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
-  const bottomMargin = Math.max(insets.bottom, SCREEN_MARGIN);
+  const bottomMargin = useBottomMargin();
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>

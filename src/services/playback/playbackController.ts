@@ -177,11 +177,10 @@ export function createPlaybackController(options: Options): PlaybackController {
 
   function stopExcerpt(): void {
     if (!excerpt?.queueTrack) return leaveExcerpt();
-    const { queueTrack, queuePositionMs: positionMs } = excerpt;
-    loadQueueTrack(queueTrack.supplicationId, queueTrack.trackKind, {
-      shouldPlay: false,
-      positionMs,
-    });
+    const { supplicationId, trackKind } = excerpt.queueTrack;
+    // Restoring an explanation would request its stream although the user did not ask for it.
+    const positionMs = trackKind === "recitation" ? excerpt.queuePositionMs : 0;
+    loadQueueTrack(supplicationId, "recitation", { shouldPlay: false, positionMs });
   }
 
   function dispose(): void {

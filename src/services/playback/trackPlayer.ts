@@ -59,17 +59,17 @@ export function createTrackPlayer(options: Options): TrackPlayer {
   });
   const explanationLoader = createExplanationLoader({ ...options, onFailure: showFailure });
   const rangeEndTimer = createRangeEndTimer(() => endTrack(true));
-  let current: { supplication: Supplication; range?: PlaybackRange } | null = null;
+  let loadedEntry: { supplication: Supplication; range?: PlaybackRange } | null = null;
 
   function getRange(): PlaybackRange {
-    return current?.range ?? { startMs: 0, endMs: store.getState().durationMs || Infinity };
+    return loadedEntry?.range ?? { startMs: 0, endMs: store.getState().durationMs || Infinity };
   }
 
   function handleStatus(status: DriverStatus): void {
     if (status.isPlaying && !options.isPlaybackAllowed()) return pause();
     // Play on the lock screen restarts the recitation that `stop` left loaded.
-    if (status.isPlaying && current && !store.getState().track) {
-      setTrack(current.supplication, "recitation");
+    if (status.isPlaying && loadedEntry && !store.getState().track) {
+      setTrack(loadedEntry.supplication, "recitation");
     }
     const { track, isPlaying, positionMs: previousPositionMs } = store.getState();
     if (!track) return;
@@ -80,8 +80,8 @@ export function createTrackPlayer(options: Options): TrackPlayer {
     if (status.isPlaying !== isPlaying || (isPlaying && positionMs !== previousPositionMs)) {
       setPlaying(status.isPlaying);
     }
-    if (current?.range && status.isAudible) {
-      rangeEndTimer.schedule((current.range.endMs - positionMs) / options.getPlaybackRate());
+    if (loadedEntry?.range && status.isAudible) {
+      rangeEndTimer.schedule((loadedEntry.range.endMs - positionMs) / options.getPlaybackRate());
     } else {
       rangeEndTimer.cancel();
     }
@@ -97,8 +97,8 @@ export function createTrackPlayer(options: Options): TrackPlayer {
   }
 
   function showFailure(explanationStatus: ExplanationFailure): void {
-    if (current && store.getState().track?.trackKind === "explanation") {
-      loadRecitation(current.supplication, { shouldPlay: false });
+    if (loadedEntry && store.getState().track?.trackKind === "explanation") {
+      loadRecitation(loadedEntry.supplication, { shouldPlay: false });
     }
     store.setState({ explanationStatus });
   }
@@ -134,7 +134,7 @@ export function createTrackPlayer(options: Options): TrackPlayer {
     trackKind: TrackKind,
     range?: PlaybackRange,
   ): void {
-    current = { supplication, range };
+    loadedEntry = { supplication, range };
     rangeEndTimer.cancel();
     driver.setMetadata(options.getLockScreenMetadata(supplication, trackKind));
     if (trackKind === "explanation") return driver.detachSource();
@@ -188,7 +188,7 @@ export function createTrackPlayer(options: Options): TrackPlayer {
   }
 
   function stop(): void {
-    if (current && store.getState().track) setSource(current.supplication, "recitation");
+    if (loadedEntry && store.getState().track) setSource(loadedEntry.supplication, "recitation");
     store.setState(NO_TRACK_STATE);
   }
 
