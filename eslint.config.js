@@ -36,7 +36,7 @@ const IMPORT_ZONES = [
 
 const OVERSIZED_IMPORTS = [
   { regex: "^zod(/|$)", message: "zod adds 740 KB to the app; use it in scripts only." },
-  { regex: "^@expo/vector-icons$", message: "Import @expo/vector-icons/MaterialIcons." },
+  { regex: "^@expo/vector-icons(?!/createIconSet$)", message: "Use the Icon component." },
   { regex: "^@expo-google-fonts/[^/]+$", message: "Import a single weight's subpath." },
 ];
 const REACT_IMPORTS = {
