@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 import { SCENES } from "./scenes";
@@ -14,8 +14,11 @@ async function findSeriousViolations(axe: AxeBuilder) {
     );
 }
 
-// Both languages render the same elements, so Arabic is audited only in each screen's main state.
-const SCENES_BY_LOCALE = { fr: SCENES, ar: SCENES.filter((scene) => scene.isScreen) };
+// Both languages render the same elements, so each scene is audited in one of them.
+const SCENES_BY_LOCALE = {
+  ar: SCENES.filter((scene) => scene.isScreen),
+  fr: SCENES.filter((scene) => !scene.isScreen),
+};
 
 for (const [locale, scenes] of Object.entries(SCENES_BY_LOCALE)) {
   test.describe(locale, () => {

@@ -3,7 +3,6 @@ import { expect, type Locator } from "@playwright/test";
 import { getItemAt } from "@/src/domain/getItemAt";
 import { getPunctuatedText } from "@/src/domain/words";
 
-import type { AppDriver } from "./support/AppDriver";
 import { getEntryWords, getSupplication, LONGEST_ID } from "./support/catalog";
 import { test } from "./support/fixtures";
 
@@ -30,18 +29,14 @@ function recordHighlights(paragraph: Locator) {
   });
 }
 
-async function recordFirstRecitation(app: AppDriver) {
+test("the highlight visits every word in order and moves none", async ({ app, page }) => {
   await app.open({ seed: { settings: { playback_rate: 0.75 } } });
-  const recording = await recordHighlights(app.page.getByText(getSupplication(1).text_ar));
+  const recording = await recordHighlights(page.getByText(getSupplication(1).text_ar));
+
   await app.pressButton("listen");
-  await app.audio.expectPlaying(1);
-  await app.audio.expectSilence();
-  return recording.jsonValue();
-}
+  await app.audio.expectFinished([1]);
 
-test("the highlight visits every word in order and moves none", async ({ app }) => {
-  const { words, layouts, initialLayout } = await recordFirstRecitation(app);
-
+  const { words, layouts, initialLayout } = await recording.jsonValue();
   expect(words).toEqual(getEntryWords(1).map(getPunctuatedText));
   expect(layouts).toEqual(words.map(() => initialLayout));
 });

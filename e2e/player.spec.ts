@@ -98,12 +98,12 @@ test("repeat one restarts the track that ended", async ({ app }) => {
 });
 
 test("playback stops at the end of a track by default", async ({ app }) => {
-  await playInSheet(app, SHORTEST_ID);
+  await app.open({ seed: { settings: { last_page: SHORTEST_ID } } });
 
+  await app.pressButton("play");
+
+  await app.audio.expectFinished([SHORTEST_ID]);
   await expect(app.getButton("play")).toBeVisible();
-
-  await app.audio.expectSilence();
-  expect(await app.audio.getPlayedIds()).toEqual([SHORTEST_ID]);
 });
 
 test("ten quick taps on Next play the tenth entry after, alone", async ({ app }) => {

@@ -87,6 +87,13 @@ export class AudioProbe {
     await expect.poll(getPlayingTrack, { intervals: [100] }).toBe(track);
   }
 
+  /** Waits until exactly `supplicationIds` have started, in order, and nothing plays any more. */
+  async expectFinished(supplicationIds: number[]): Promise<void> {
+    await expect.poll(() => this.getPlayedIds()).toEqual(supplicationIds);
+    await this.expectSilence();
+    expect(await this.getPlayedIds()).toEqual(supplicationIds);
+  }
+
   countPlayingElements(): Promise<number> {
     return this.page.evaluate(
       () => window.audioProbe.elements.filter((audio) => !audio.paused).length,

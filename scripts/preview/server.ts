@@ -26,16 +26,12 @@ function exportPreview(outputDirectory: string): void {
  * - `PREVIEW_SKIP_EXPORT=1`: serves the previous export.
  */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const {
-    PREVIEW_OUTPUT_DIRECTORY = "dist",
-    PREVIEW_PORT = "0",
-    PREVIEW_SKIP_EXPORT,
-  } = process.env;
-  const outputDirectory = path.resolve(PROJECT_DIRECTORY, "dev", PREVIEW_OUTPUT_DIRECTORY);
-  if (PREVIEW_SKIP_EXPORT !== "1") exportPreview(outputDirectory);
+  const outputPath = process.env.PREVIEW_OUTPUT_DIRECTORY ?? "dist";
+  const outputDirectory = path.resolve(PROJECT_DIRECTORY, "dev", outputPath);
+  if (process.env.PREVIEW_SKIP_EXPORT !== "1") exportPreview(outputDirectory);
 
   const server = createServer(sirv(outputDirectory));
-  await once(server.listen(Number(PREVIEW_PORT), "127.0.0.1"), "listening");
+  await once(server.listen(Number(process.env.PREVIEW_PORT ?? 0), "127.0.0.1"), "listening");
   const { port } = server.address() as AddressInfo;
   return {
     url: `http://127.0.0.1:${port}`,
