@@ -2,7 +2,7 @@ import dayjs, { type Dayjs } from "dayjs";
 
 import type { Progress } from "@/src/types/models";
 
-type ScheduledReview = { supplicationId: number; dueAt: Dayjs };
+type ScheduledReview = { supplicationId: number; dueAtMs: number };
 
 const FORECAST_DAY_COUNT = 7;
 
@@ -10,29 +10,29 @@ const FORECAST_DAY_COUNT = 7;
 function listScheduledReviews(progressRows: readonly Progress[]): ScheduledReview[] {
   return progressRows
     .flatMap(({ supplication_id, memorized, due_at }) =>
-      memorized ? [{ supplicationId: supplication_id, dueAt: dayjs(due_at) }] : [],
+      memorized && due_at ? [{ supplicationId: supplication_id, dueAtMs: Date.parse(due_at) }] : [],
     )
     .sort(
       (first, second) =>
-        first.dueAt.valueOf() - second.dueAt.valueOf() ||
-        first.supplicationId - second.supplicationId,
+        first.dueAtMs - second.dueAtMs || first.supplicationId - second.supplicationId,
     );
 }
 
-function isDue(dueAt: Dayjs, now: Dayjs): boolean {
-  return dueAt.valueOf() <= now.valueOf();
+function isDue({ dueAtMs }: ScheduledReview, now: Dayjs): boolean {
+  return dueAtMs <= now.valueOf();
 }
 
 /** Returns the IDs of the due supplications, oldest `due_at` first. */
 export function getDueIds(progressRows: readonly Progress[], now: Dayjs): number[] {
   return listScheduledReviews(progressRows)
-    .filter(({ dueAt }) => isDue(dueAt, now))
+    .filter((review) => isDue(review, now))
     .map(({ supplicationId }) => supplicationId);
 }
 
 /** Returns the earliest `due_at` strictly after `now`. */
 export function findNextDueAt(progressRows: readonly Progress[], now: Dayjs): Dayjs | null {
-  return listScheduledReviews(progressRows).find(({ dueAt }) => !isDue(dueAt, now))?.dueAt ?? null;
+  const nextReview = listScheduledReviews(progressRows).find((review) => !isDue(review, now));
+  return nextReview ? dayjs(nextReview.dueAtMs) : null;
 }
 
 /** Returns the difference in local dates: 0 for today, 1 for tomorrow, -1 for yesterday. */
@@ -46,11 +46,17 @@ export function forecastReviews(
   progressRows: readonly Progress[],
   now: Dayjs,
 ): { date: Dayjs; reviewCount: number }[] {
-  const dayIndices = listScheduledReviews(progressRows).map(({ dueAt }) =>
-    Math.max(countCalendarDays(now, dueAt), 0),
-  );
-  return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => ({
-    date: now.add(dayIndex, "day").startOf("day"),
-    reviewCount: dayIndices.filter((index) => index === dayIndex).length,
-  }));
+  const reviews = listScheduledReviews(progressRows);
+  return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => {
+    const date = now.add(dayIndex, "day").startOf("day");
+    const startMs = dayIndex === 0 ? -Infinity : date.valueOf();
+    const endMs = now
+      .add(dayIndex + 1, "day")
+      .startOf("day")
+      .valueOf();
+    return {
+      date,
+      reviewCount: reviews.filter(({ dueAtMs }) => dueAtMs >= startMs && dueAtMs < endMs).length,
+    };
+  });
 }

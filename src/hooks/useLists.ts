@@ -13,13 +13,16 @@ export const LISTS_QUERY: StoredQuery<UserList[]> = {
     })),
 };
 
+/** Spares the Reader from reading every list at startup, when its queue is the catalog. */
+const NO_LISTS_QUERY: StoredQuery<UserList[]> = { key: "noLists", read: () => [] };
+
 export function useLists(): UserList[] {
   return useStoredQuery(LISTS_QUERY, { select: (lists) => lists });
 }
 
 /** Returns null for a null `listId` or a deleted list. */
 export function useList(listId: string | null): UserList | null {
-  return useStoredQuery(LISTS_QUERY, {
+  return useStoredQuery(listId === null ? NO_LISTS_QUERY : LISTS_QUERY, {
     select: (lists) => lists.find((list) => list.id === listId) ?? null,
   });
 }

@@ -8,15 +8,18 @@ import type { Grade, Progress } from "@/src/types/models";
 import { type StoredQuery, useStoredQuery } from "./useStoredQuery";
 
 /** Progress and the time at which it was read, since what is due depends on both. */
-type ProgressSnapshot = { progressRows: Progress[]; nowMs: number };
+type ProgressSnapshot = { progressRows: Progress[]; dueIds: number[]; nowMs: number };
 
 export const PROGRESS_QUERY: StoredQuery<ProgressSnapshot> = {
   key: "progress",
-  read: ({ database, dependencies, hasSupplication }) => ({
+  read: ({ database, getNow, hasSupplication }) => {
     // Rows of entries that left the catalog stay stored, in case the entry returns.
-    progressRows: readAllProgress(database).filter((row) => hasSupplication(row.supplication_id)),
-    nowMs: dependencies.getNowMs(),
-  }),
+    const progressRows = readAllProgress(database).filter((row) =>
+      hasSupplication(row.supplication_id),
+    );
+    const now = getNow();
+    return { progressRows, dueIds: getDueIds(progressRows, now), nowMs: now.valueOf() };
+  },
 };
 
 /** The component re-renders only when the value returned by `select` changes. */
@@ -40,7 +43,7 @@ export function useProgress(supplicationId: number): Progress {
 }
 
 export function useDueIds(): number[] {
-  return useProgressValue(getDueIds);
+  return useStoredQuery(PROGRESS_QUERY, { select: ({ dueIds }) => dueIds });
 }
 
 export function useMemorizedIds(): number[] {

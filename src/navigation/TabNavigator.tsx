@@ -11,10 +11,14 @@ import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
 import { useServices } from "@/src/hooks/useServices";
 import type { ListsStackParams, TabParams } from "@/src/types/navigation";
 
+import { PreloadedTab } from "./PreloadedTab";
 import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const ListsStack = createNativeStackNavigator<ListsStackParams>();
+
+/** Separates the first renders of the hidden tabs, so that they do not add up to one long task. */
+const PRELOAD_INTERVAL_MS = 250;
 
 function ListsNavigator(): ReactElement {
   return (
@@ -36,7 +40,14 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       initialRouteName={reopensSettings ? "Settings" : "Reader"}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, navigation, children }) => (
+        <PreloadedTab
+          delayMs={PRELOAD_INTERVAL_MS * navigation.getState().routeNames.indexOf(route.name)}
+        >
+          {children}
+        </PreloadedTab>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Reader" component={ReaderScreen} />

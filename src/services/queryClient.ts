@@ -10,6 +10,8 @@ export function createQueryClient(appState: AppDependencies["appState"]): QueryC
     const subscription = appState.addEventListener("change", (status) =>
       setFocused(status === "active"),
     );
+    // Android can recreate the activity, and this listener, after a missed event.
+    setFocused(appState.currentState !== "background");
     return () => subscription.remove();
   });
 

@@ -1,62 +1,56 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getItemAt } from "@/src/domain/getItemAt";
-import { useIsAppActive } from "@/src/hooks/useIsAppActive";
+import { usePagerSync } from "@/src/hooks/usePagerSync";
 import { usePlayback } from "@/src/hooks/usePlayback";
 import { useServices } from "@/src/hooks/useServices";
 import { useTranslation } from "@/src/hooks/useTranslation";
-import type { PagerHandle } from "@/src/types/dependencies";
 
 import { ReaderPage } from "./ReaderPage";
 
-type Props = { supplicationIds: readonly number[] };
+type SlotProps = {
+  supplicationId: number;
+  previousId: number | undefined;
+  nextId: number | undefined;
+};
 
-export function ReaderPager({ supplicationIds }: Props): ReactElement {
-  const { dependencies, playback, getSupplication } = useServices();
-  const { Pager } = dependencies;
+/** The pager mounts all its children, so a slot is empty unless it is visible or a neighbor. */
+function PageSlot({ supplicationId, previousId, nextId }: SlotProps): ReactElement | null {
+  const { getSupplication } = useServices();
+  const proximity = usePlayback(({ visibleId }) => {
+    if (visibleId === supplicationId) return "visible";
+    return visibleId === previousId || visibleId === nextId ? "neighbor" : "distant";
+  });
+  const isVisible = proximity === "visible";
+  // A neighbor mounts and unmounts after the visible page has been painted.
+  const isNearby = useDeferredValue(proximity !== "distant", false);
+
+  if (!isVisible && !isNearby) return null;
+  return (
+    <View aria-hidden={!isVisible} style={styles.fill}>
+      <ReaderPage supplication={getSupplication(supplicationId)} />
+    </View>
+  );
+}
+
+export function ReaderPager({
+  supplicationIds,
+}: {
+  supplicationIds: readonly number[];
+}): ReactElement {
+  const { Pager } = useServices().dependencies;
   const { direction } = useTranslation();
-  const isFocused = useIsFocused();
-  const isOnScreen = useIsAppActive() && isFocused;
-  const pageIndex = supplicationIds.indexOf(usePlayback((state) => state.visibleId));
-  const [initialPageIndex] = useState(pageIndex);
-  // The neighbors render after the visible page has been painted.
-  const neighborCenterIndex = useDeferredValue(pageIndex, -Infinity);
-  const pagerRef = useRef<PagerHandle>(null);
-  const nativePageIndexRef = useRef<number | null>(pageIndex);
-
-  useEffect(() => {
-    if (nativePageIndexRef.current !== pageIndex)
-      pagerRef.current?.setPageWithoutAnimation(pageIndex);
-    // A covered or backgrounded pager can drop the command, so it is repeated on return.
-    nativePageIndexRef.current = isOnScreen ? pageIndex : null;
-  }, [pageIndex, isOnScreen]);
+  const syncProps = usePagerSync(supplicationIds);
 
   return (
-    <Pager
-      ref={pagerRef}
-      testID="reader-pager"
-      style={styles.pager}
-      initialPage={initialPageIndex}
-      layoutDirection={direction}
-      onPageSelected={({ nativeEvent: { position } }) => {
-        // Off screen, an event is the late echo of a command and could name an earlier page.
-        if (!isOnScreen) return;
-        nativePageIndexRef.current = position;
-        playback.showPage(getItemAt(supplicationIds, position));
-      }}
-    >
+    <Pager testID="reader-pager" style={styles.fill} layoutDirection={direction} {...syncProps}>
       {supplicationIds.map((supplicationId, index) => (
-        <View
-          key={supplicationId}
-          collapsable={false}
-          aria-hidden={index !== pageIndex}
-          style={styles.pager}
-        >
-          {(index === pageIndex || Math.abs(index - neighborCenterIndex) <= 1) && (
-            <ReaderPage supplication={getSupplication(supplicationId)} />
-          )}
+        <View key={supplicationId} collapsable={false} style={styles.fill}>
+          <PageSlot
+            supplicationId={supplicationId}
+            previousId={supplicationIds[index - 1]}
+            nextId={supplicationIds[index + 1]}
+          />
         </View>
       ))}
     </Pager>
@@ -64,5 +58,5 @@ export function ReaderPager({ supplicationIds }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pager: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -10,13 +10,13 @@ import { ReaderPager } from "./ReaderPager";
 
 export function ReaderScreen(): ReactElement {
   const { direction } = useTranslation();
-  const { supplicationIds } = usePlayback((state) => state.queue);
+  const { listId, supplicationIds } = usePlayback((state) => state.queue);
   return (
     <View style={styles.screen}>
       <LightStatusBar />
       {/* The native pager cannot change its pages or direction while mounted. */}
       <ReaderPager
-        key={`${direction}:${supplicationIds.join()}`}
+        key={[direction, listId, ...supplicationIds].join()}
         supplicationIds={supplicationIds}
       />
       <MessageBar />
