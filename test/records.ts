@@ -1,3 +1,5 @@
+import type { Dayjs } from "dayjs";
+
 import { createProgress } from "@/src/domain/reviewSchedule";
 import type { Progress, QuizSession, UserList } from "@/src/types/models";
 
@@ -11,6 +13,21 @@ export function buildProgress(overrides: Partial<Progress> = {}): Progress {
     due_at: "2026-05-04T09:00:00+02:00",
     ...overrides,
   };
+}
+
+/** Returns an item that is overdue at the start of a whole-app test, in every time zone. */
+export function buildDueProgress(supplicationId: number, overrides: Partial<Progress> = {}) {
+  return buildProgress({
+    supplication_id: supplicationId,
+    memorized_at: "2026-05-01T09:00:00+02:00",
+    due_at: "2026-05-02T09:00:00+02:00",
+    ...overrides,
+  });
+}
+
+/** Returns an item that falls due at `dueAt`. */
+export function buildScheduledProgress(supplicationId: number, dueAt: Dayjs) {
+  return buildProgress({ supplication_id: supplicationId, due_at: dueAt.format() });
 }
 
 export function buildList(overrides: Partial<UserList> = {}): UserList {

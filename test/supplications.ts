@@ -1,0 +1,18 @@
+import { catalog } from "@/src/data/catalog";
+import { createCatalogIndex } from "@/src/domain/catalogIndex";
+import { getWords } from "@/src/domain/words";
+
+export const SHORTEST_ID = 6;
+export const LONGEST_ID = 26;
+export const EXPLAINED_ID = 8;
+
+/** Returns the bundled entry with this ID. */
+export const { getSupplication } = createCatalogIndex(catalog);
+
+export function getTitle(supplicationId: number) {
+  return getSupplication(supplicationId).title_fr;
+}
+
+export function getSupplicationWords(supplicationId: number) {
+  return getWords(getSupplication(supplicationId).phrases);
+}
