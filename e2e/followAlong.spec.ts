@@ -3,6 +3,7 @@ import { expect, type Locator } from "@playwright/test";
 import { getItemAt } from "@/src/domain/getItemAt";
 import { getPunctuatedText } from "@/src/domain/words";
 
+import type { AppDriver } from "./support/AppDriver";
 import { getEntryWords, getSupplication, LONGEST_ID } from "./support/catalog";
 import { test } from "./support/fixtures";
 
@@ -41,20 +42,43 @@ test("the highlight visits every word in order and moves none", async ({ app, pa
   expect(layouts).toEqual(words.map(() => initialLayout));
 });
 
-for (const screen of ["Reader", "player"]) {
-  test(`the ${screen} scrolls a long text to the phrase being recited`, async ({ app }) => {
-    const lastWord = getEntryWords(LONGEST_ID).at(-1)!;
-    await app.open({ seed: { settings: { last_page: LONGEST_ID } } });
-    await app.pressButton("play");
-    if (screen === "player") await app.pressButton("openPlayer");
-    await app.audio.expectPlaying(LONGEST_ID);
+async function expectLastWordFollowed(app: AppDriver, supplicationId: number) {
+  const lastWord = getEntryWords(supplicationId).at(-1)!;
+  await app.audio.expectPlaying(supplicationId);
+  await app.audio.freezeAt(lastWord.timing!.start_ms + 50);
 
-    await app.audio.freezeAt(lastWord.timing!.start_ms + 50);
-
-    await expect(app.getByTestId("spoken-word")).toHaveText(getPunctuatedText(lastWord));
-    await expect(app.getByTestId("spoken-word")).toBeInViewport({ ratio: 0.9 });
-  });
+  await expect(app.getByTestId("spoken-word")).toHaveText(getPunctuatedText(lastWord));
+  await expect(app.getByTestId("spoken-word")).toBeInViewport({ ratio: 0.9 });
 }
+
+test("the Reader scrolls a long text to the phrase being recited", async ({ app }) => {
+  await app.open({ seed: { settings: { last_page: LONGEST_ID } } });
+
+  await app.pressButton("play");
+
+  await expectLastWordFollowed(app, LONGEST_ID);
+});
+
+test("the player scrolls a long text to the phrase being recited", async ({ app }) => {
+  await app.open({ seed: { settings: { last_page: LONGEST_ID } } });
+  await app.pressButton("openPlayer");
+
+  await app.pressButton("play");
+
+  await expectLastWordFollowed(app, LONGEST_ID);
+});
+
+test("a short text that overflows at size 40 also follows the recitation", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ seed: { settings: { ar_font_pt: 40 } }, insets: "compact" });
+
+  await app.pressButton("play");
+
+  await expectLastWordFollowed(app, 1);
+});
 
 test("a tap on a phrase's translation plays from that phrase", async ({ app, page }) => {
   const phrase = getItemAt(getSupplication(1).phrases, 1);

@@ -64,6 +64,6 @@ export const PLAYER_SCENES: Scene[] = [
       await selectExplanation(app);
       await app.pressButton("closePlayer");
     },
-    getTarget: (app) => app.getByTestId("mini-player").getByText(app.t("explanation_error")),
+    getTarget: (app) => app.getByTestId("mini-player").getByText(app.t("explanationUnavailable")),
   },
 ];
