@@ -1,5 +1,3 @@
-// Fast Refresh reruns the effect that disposes of the services, so it must remount the app.
-// @refresh reset
 import { Amiri_400Regular } from "@expo-google-fonts/amiri/400Regular";
 import { ReadexPro_400Regular } from "@expo-google-fonts/readex-pro/400Regular";
 import { ReadexPro_600SemiBold } from "@expo-google-fonts/readex-pro/600SemiBold";
@@ -69,8 +67,6 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
   const [startup, setStartup] = useState(() => startApp(dependencies));
   // After a font error the system's fonts are used, which is better than a splash that never ends.
   const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => () => startup.services?.dispose(), [startup]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

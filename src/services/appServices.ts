@@ -12,6 +12,7 @@ import { createMessageStore, type MessageStore } from "./messageStore";
 import { createPlaybackController, type PlaybackController } from "./playback/playbackController";
 import { createQueryClient } from "./queryClient";
 import { createReminderService, type ReminderService } from "./reminder";
+import { RUNNING_SERVICES } from "./runningServices";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 
 export type AppServices = CatalogIndex & {
@@ -23,15 +24,22 @@ export type AppServices = CatalogIndex & {
   playback: PlaybackController;
   reminder: ReminderService;
   getNow: () => Dayjs;
-  dispose: () => void;
 };
 
-/** Opens the database and starts the services. Throws if it cannot be opened, migrated or read. */
+/**
+ * Opens the database and starts the services, once per `dependencies`. Throws if the database
+ * cannot be opened, migrated or read.
+ */
 export function startAppServices(dependencies: AppDependencies): AppServices {
+  const runningServices = RUNNING_SERVICES.get(dependencies) as AppServices | undefined;
+  if (runningServices) return runningServices;
+
   const database = dependencies.openDatabase();
   try {
     prepareDatabase(database);
-    return createAppServices(dependencies, database);
+    const services = createAppServices(dependencies, database);
+    RUNNING_SERVICES.set(dependencies, services);
+    return services;
   } catch (error) {
     database.closeSync();
     throw error;
@@ -86,9 +94,5 @@ function createAppServices(dependencies: AppDependencies, database: Database): A
     playback,
     reminder,
     getNow: () => dayjs(dependencies.getNowMs()),
-    dispose: () => {
-      playback.dispose();
-      reminder.dispose();
-    },
   };
 }

@@ -34,7 +34,6 @@ export type ReminderService = {
   setReminderEnabled: (isEnabled: boolean) => Promise<void>;
   /** Calls `listener` on each tap, including one that launched the app. Returns an unsubscriber. */
   subscribeToTaps: (listener: () => void) => () => void;
-  dispose: () => void;
 };
 
 /** Keeps the system's daily notification in step with the setting, language and permission. */
@@ -106,10 +105,10 @@ export function createReminderService({
   }
 
   // The time zone and the permission can change while the app is in the background.
-  const appStateSubscription = appState.addEventListener("change", (status) => {
+  appState.addEventListener("change", (status) => {
     if (status === "active") void enqueueSynchronization();
   });
-  const unsubscribeFromSettings = settingsStore.subscribe((settings, previousSettings) => {
+  settingsStore.subscribe((settings, previousSettings) => {
     if (settings.ui_lang !== previousSettings.ui_lang) void enqueueSynchronization();
   });
   void enqueueSynchronization();
@@ -131,10 +130,6 @@ export function createReminderService({
       const subscription = notifications.addNotificationResponseReceivedListener(handleResponse);
       handleResponse(notifications.getLastNotificationResponse());
       return () => subscription.remove();
-    },
-    dispose() {
-      appStateSubscription.remove();
-      unsubscribeFromSettings();
     },
   };
 }

@@ -5,7 +5,7 @@ import { readSettings } from "@/src/storage/settings";
 import { finishTrack, playFor, pressButtons, setAppState } from "@/test/actions";
 import { runInAct } from "@/test/clock";
 import { getMiniPlayer, getPageTitle, t } from "@/test/queries";
-import { renderApp } from "@/test/renderApp";
+import { recreateActivity, renderApp } from "@/test/renderApp";
 import { getSupplication, getTitle } from "@/test/supplications";
 
 async function startTrack3() {
@@ -78,4 +78,14 @@ test("the controls show a pause from the lock screen on return", async () => {
 
   expect(getMiniPlayerButton(t("play"))).toBeOnTheScreen();
   expect(device.player.playing).toBe(false);
+});
+
+test("playback goes on when Android recreates the activity", async () => {
+  const device = await startTrack3();
+
+  await recreateActivity();
+  await playFor(device, getSupplication(3).recitation_ms + 1000);
+
+  expect(device.player).toMatchObject({ playedSources: [3, 4], playing: true });
+  expect(getPageTitle()).toBe(getTitle(4));
 });

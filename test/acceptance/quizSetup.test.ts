@@ -92,7 +92,7 @@ test("the list scope keeps the chosen list across tabs and asks its items", asyn
   await openQuizSetup({ lists: [buildList({ supplicationIds: [7] }), evening] });
 
   await pressRole("radio", "Une liste");
-  await pressRole("radio", "Evening");
+  await pressRole("radio", /^Evening,/);
   await openTab("Lecture");
   await openTab("Quiz");
   await pressButtons("Commencer");

@@ -12,6 +12,10 @@ export class FakeAppState {
     return { remove: () => void this.listeners.delete(listener) };
   };
 
+  removeAllListeners() {
+    this.listeners.clear();
+  }
+
   setState(status: AppStateStatus) {
     this.currentState = status;
     [...this.listeners].forEach((listener) => listener(status));

@@ -56,6 +56,10 @@ export class FakePlayer implements Player {
     return { remove: () => void this.listeners.delete(listener) };
   }) as Player["addListener"];
 
+  removeAllListeners() {
+    this.listeners.clear();
+  }
+
   play() {
     if (this.shouldRefusePlay) throw new Error("Audio session activation failed");
     this.hasAudioFocus = true;

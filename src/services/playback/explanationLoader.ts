@@ -21,7 +21,6 @@ type ExplanationLoader = {
   /** Reports an error unless it is called again, or `cancel` is, within the timeout. */
   restartStallTimeout(): void;
   cancel(): void;
-  dispose(): void;
 };
 
 export function createExplanationLoader(options: Options): ExplanationLoader {
@@ -64,10 +63,5 @@ export function createExplanationLoader(options: Options): ExplanationLoader {
     }
   }
 
-  function dispose(): void {
-    cancel();
-    timeout.dispose();
-  }
-
-  return { load, restartStallTimeout: timeout.restart, cancel, dispose };
+  return { load, restartStallTimeout: timeout.restart, cancel };
 }

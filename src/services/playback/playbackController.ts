@@ -37,7 +37,6 @@ export type PlaybackController = {
   playPhrase(id: number, phraseIndex: number, onEnd?: () => void): void;
   /** Leaves the "single" or "range" mode and restores the queue's track, paused. */
   stopExcerpt(): void;
-  dispose(): void;
 };
 
 export function createPlaybackController(options: Options): PlaybackController {
@@ -63,10 +62,10 @@ export function createPlaybackController(options: Options): PlaybackController {
     isPlaybackAllowed,
     onTrackEnd: handleTrackEnd,
   });
-  const unsubscribeFromSettings = settingsStore.subscribe((settings, previousSettings) => {
+  settingsStore.subscribe((settings, previousSettings) => {
     if (settings.playback_rate !== previousSettings.playback_rate) trackPlayer.applyPlaybackRate();
   });
-  const appStateSubscription = appState.addEventListener("change", (status) => {
+  appState.addEventListener("change", (status) => {
     isInForeground = status === "active";
     if (!isPlaybackAllowed()) trackPlayer.pause();
   });
@@ -183,12 +182,6 @@ export function createPlaybackController(options: Options): PlaybackController {
     loadQueueTrack(supplicationId, "recitation", { shouldPlay: false, positionMs });
   }
 
-  function dispose(): void {
-    unsubscribeFromSettings();
-    appStateSubscription.remove();
-    trackPlayer.dispose();
-  }
-
   return {
     store,
     showPage: navigator.showPage,
@@ -208,6 +201,5 @@ export function createPlaybackController(options: Options): PlaybackController {
     playSingle: (id) => playExcerpt(getSupplication(id)),
     playPhrase,
     stopExcerpt,
-    dispose,
   };
 }

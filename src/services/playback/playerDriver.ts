@@ -36,7 +36,6 @@ type PlayerDriver = {
   seekTo(positionMs: number): Promise<void>;
   applyPlaybackRate(): void;
   setMetadata(metadata: AudioMetadata): void;
-  dispose(): void;
 };
 
 /** Wraps the expo-audio player, hiding its stale events and its platform differences. */
@@ -54,7 +53,7 @@ export function createPlayerDriver(options: Options): PlayerDriver {
   let metadata: AudioMetadata = {};
   let isLockScreenActive = false;
 
-  const subscription = player.addListener("playbackStatusUpdate", handleStatus);
+  player.addListener("playbackStatusUpdate", handleStatus);
   void setAudioMode();
 
   async function setAudioMode(): Promise<void> {
@@ -227,11 +226,6 @@ export function createPlayerDriver(options: Options): PlayerDriver {
     if (isLockScreenActive) player.updateLockScreenMetadata(metadata);
   }
 
-  function dispose(): void {
-    subscription.remove();
-    detachSource();
-  }
-
   return {
     detachSource,
     attachSource,
@@ -241,6 +235,5 @@ export function createPlayerDriver(options: Options): PlayerDriver {
     seekTo,
     applyPlaybackRate,
     setMetadata,
-    dispose,
   };
 }

@@ -9,7 +9,6 @@ type StreamTimeout = {
   cancel(): void;
   /** Calls `onTimeout` if the deadline has passed. */
   checkDeadline(): void;
-  dispose(): void;
 };
 
 /**
@@ -24,10 +23,9 @@ export function createStreamTimeout({
 }: Options): StreamTimeout {
   let deadlineMs = Infinity;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const subscriptions = [
-    player.addListener("playbackStatusUpdate", checkDeadline),
-    appState.addEventListener("change", checkDeadline),
-  ];
+
+  player.addListener("playbackStatusUpdate", checkDeadline);
+  appState.addEventListener("change", checkDeadline);
 
   function restart(): void {
     cancel();
@@ -49,10 +47,5 @@ export function createStreamTimeout({
     if (getNowMs() >= deadlineMs) expire();
   }
 
-  function dispose(): void {
-    cancel();
-    subscriptions.forEach((subscription) => subscription.remove());
-  }
-
-  return { restart, cancel, checkDeadline, dispose };
+  return { restart, cancel, checkDeadline };
 }

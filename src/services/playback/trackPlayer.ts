@@ -41,7 +41,6 @@ type TrackPlayer = {
   pause(): void;
   seekTo(positionMs: number): Promise<void>;
   applyPlaybackRate(): void;
-  dispose(): void;
 };
 
 /** Plays one track at a time and owns the state that describes it. It knows nothing of the queue. */
@@ -216,12 +215,6 @@ export function createTrackPlayer(options: Options): TrackPlayer {
     await driver.seekTo(positionMs);
   }
 
-  function dispose(): void {
-    rangeEndTimer.cancel();
-    explanationLoader.dispose();
-    driver.dispose();
-  }
-
   const { applyPlaybackRate } = driver;
   return {
     loadRecitation,
@@ -232,6 +225,5 @@ export function createTrackPlayer(options: Options): TrackPlayer {
     pause,
     seekTo,
     applyPlaybackRate,
-    dispose,
   };
 }
