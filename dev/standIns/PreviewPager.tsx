@@ -1,6 +1,8 @@
 import {
   Children,
+  memo,
   type PointerEvent,
+  type PropsWithChildren,
   type ReactElement,
   type RefAttributes,
   useEffect,
@@ -26,6 +28,23 @@ function isTopmost(element: HTMLElement): boolean {
   const { x, y, width, height } = element.getBoundingClientRect();
   return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
 }
+
+type PageProps = PropsWithChildren<{ offsetPercent: number; distance: number }>;
+
+/** Like the native pagers, it mounts every page but displays only the current one and its neighbors. */
+const PagerPage = memo(function PagerPage({ offsetPercent, distance, children }: PageProps) {
+  return (
+    <div
+      className="pager-page"
+      style={{ left: `${offsetPercent}%` }}
+      hidden={distance > 1}
+      inert={distance > 0}
+      aria-hidden={distance > 0}
+    >
+      {children}
+    </div>
+  );
+});
 
 /** A pager for touch, mouse and arrow keys. One swipe turns at most one page. */
 export function PreviewPager({
@@ -120,14 +139,12 @@ export function PreviewPager({
           style={{ transform: `translateX(${trackOffset})` }}
         >
           {Children.map(children, (page, index) => (
-            <div
-              className="pager-page"
-              style={{ left: `${index * directionSign * 100}%` }}
-              inert={index !== pageIndex}
-              aria-hidden={index !== pageIndex}
+            <PagerPage
+              offsetPercent={index * directionSign * 100}
+              distance={Math.min(Math.abs(index - pageIndex), 2)}
             >
               {page}
-            </div>
+            </PagerPage>
           ))}
         </div>
       </div>

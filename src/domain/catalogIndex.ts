@@ -2,7 +2,7 @@ import type { Catalog, Supplication } from "@/src/types/catalog";
 
 import { getItemAt } from "./getItemAt";
 import { createWordPool, type WordPool } from "./gapQuestion";
-import { createSearchIndex, type SearchIndex } from "./search";
+import { createSearchIndex, type SearchIndex } from "./searchIndex";
 
 export type CatalogIndex = {
   catalog: Catalog;

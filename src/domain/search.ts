@@ -1,4 +1,4 @@
-import { createSearchEntries, type SearchEntry } from "@/src/domain/searchEntries";
+import type { SearchEntry, SearchIndex } from "@/src/domain/searchIndex";
 import {
   foldArabic,
   foldArabicLoosely,
@@ -6,9 +6,7 @@ import {
   foldTranscription,
   normalizeText,
 } from "@/src/domain/textFolding";
-import type { Catalog, Supplication } from "@/src/types/catalog";
-
-export type SearchIndex = readonly SearchEntry[];
+import type { Supplication } from "@/src/types/catalog";
 
 type Matcher = (entry: SearchEntry) => boolean;
 
@@ -106,11 +104,6 @@ function createMatchers(index: SearchIndex, terms: readonly string[]): Matcher[]
     const matchesTranscription = createTranscriptionMatcher(term);
     return (entry) => matchesFrench(entry) || matchesTranscription(entry);
   });
-}
-
-/** Does no text processing: each field is folded when a query first needs it. */
-export function createSearchIndex(catalog: Catalog): SearchIndex {
-  return createSearchEntries(catalog);
 }
 
 /**

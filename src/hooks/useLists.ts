@@ -17,12 +17,13 @@ export const LISTS_QUERY: StoredQuery<UserList[]> = {
 const NO_LISTS_QUERY: StoredQuery<UserList[]> = { key: "noLists", read: () => [] };
 
 export function useLists(): UserList[] {
-  return useStoredQuery(LISTS_QUERY, { select: (lists) => lists });
+  return useStoredQuery(LISTS_QUERY, (lists) => lists);
 }
 
 /** Returns null for a null `listId` or a deleted list. */
 export function useList(listId: string | null): UserList | null {
-  return useStoredQuery(listId === null ? NO_LISTS_QUERY : LISTS_QUERY, {
-    select: (lists) => lists.find((list) => list.id === listId) ?? null,
-  });
+  return useStoredQuery(
+    listId === null ? NO_LISTS_QUERY : LISTS_QUERY,
+    (lists) => lists.find((list) => list.id === listId) ?? null,
+  );
 }

@@ -1,11 +1,14 @@
+import { useQuery } from "@tanstack/react-query";
 import dayjs, { type Dayjs } from "dayjs";
+import { useDeferredValue } from "react";
 
 import { countCalendarDays, findNextDueAt, getDueIds } from "@/src/domain/dueReviews";
 import { createProgress, gradeProgress } from "@/src/domain/reviewSchedule";
 import { readAllProgress } from "@/src/storage/progress";
 import type { Grade, Progress } from "@/src/types/models";
 
-import { type StoredQuery, useStoredQuery } from "./useStoredQuery";
+import { useServices } from "./useServices";
+import { createQueryOptions, type StoredQuery, useStoredQuery } from "./useStoredQuery";
 
 /** Progress and the time at which it was read, since what is due depends on both. */
 type ProgressSnapshot = { progressRows: Progress[]; dueIds: number[]; nowMs: number };
@@ -22,13 +25,12 @@ export const PROGRESS_QUERY: StoredQuery<ProgressSnapshot> = {
   },
 };
 
-/** The component re-renders only when the value returned by `select` changes. */
 export function useProgressValue<Value>(
   select: (progressRows: Progress[], now: Dayjs) => Value,
 ): Value {
-  return useStoredQuery(PROGRESS_QUERY, {
-    select: ({ progressRows, nowMs }) => select(progressRows, dayjs(nowMs)),
-  });
+  return useStoredQuery(PROGRESS_QUERY, ({ progressRows, nowMs }) =>
+    select(progressRows, dayjs(nowMs)),
+  );
 }
 
 export function findProgress(progressRows: readonly Progress[], supplicationId: number): Progress {
@@ -42,14 +44,17 @@ export function useProgress(supplicationId: number): Progress {
   return useProgressValue((progressRows) => findProgress(progressRows, supplicationId));
 }
 
+/** Deferred, so that a grade does not wait for the covered tabs that show it. */
 export function useDueIds(): number[] {
-  return useStoredQuery(PROGRESS_QUERY, { select: ({ dueIds }) => dueIds });
+  return useDeferredValue(useStoredQuery(PROGRESS_QUERY, ({ dueIds }) => dueIds));
 }
 
+/** Deferred, like `useDueIds`. */
 export function useMemorizedIds(): number[] {
-  return useProgressValue((progressRows) =>
+  const memorizedIds = useProgressValue((progressRows) =>
     progressRows.filter((row) => row.memorized).map((row) => row.supplication_id),
   );
+  return useDeferredValue(memorizedIds);
 }
 
 /** Returns the calendar days until the item's review, after `grade` if given; null if it has none. */
@@ -70,8 +75,10 @@ function calculateRefetchDelayMs({ progressRows, nowMs }: ProgressSnapshot): num
 
 /** Rereads progress on return to the foreground, at midnight, and when an item falls due. */
 export function useProgressRefetch(): void {
-  useStoredQuery(PROGRESS_QUERY, {
-    select: () => null,
+  useQuery({
+    ...createQueryOptions(PROGRESS_QUERY, useServices()),
+    notifyOnChangeProps: [],
+    refetchOnMount: "always",
     refetchOnWindowFocus: "always",
     refetchInterval: ({ state }) => state.data && calculateRefetchDelayMs(state.data),
   });

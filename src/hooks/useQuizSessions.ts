@@ -11,5 +11,5 @@ export const QUIZ_SESSIONS_QUERY: StoredQuery<QuizSession[]> = {
 };
 
 export function useLatestQuizSessions(): QuizSession[] {
-  return useStoredQuery(QUIZ_SESSIONS_QUERY, { select: (sessions) => sessions });
+  return useStoredQuery(QUIZ_SESSIONS_QUERY, (sessions) => sessions);
 }

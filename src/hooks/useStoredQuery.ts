@@ -2,7 +2,6 @@ import {
   type DefinedInitialDataOptions,
   type NonUndefinedGuard,
   useQuery,
-  type UseQueryOptions,
 } from "@tanstack/react-query";
 
 import type { AppServices } from "@/src/services/appServices";
@@ -13,25 +12,26 @@ import { useServices } from "./useServices";
 /** A synchronous database read, cached by TanStack Query under `key`. */
 export type StoredQuery<Data> = { key: string; read: (services: AppServices) => Data };
 
-type Options<Data, Value> = Pick<
-  UseQueryOptions<Data, Error, Value>,
-  "refetchInterval" | "refetchOnWindowFocus"
-> & { select: (data: Data) => Value };
-
-/** The first render already has the data, so no screen needs a loading state. */
-export function useStoredQuery<Data, Value>(
+/** `initialData` gives the first render its data, so no screen needs a loading state. */
+export function createQueryOptions<Data>(
   query: StoredQuery<Data>,
-  options: Options<Data, Value>,
-): Value {
-  const services = useServices();
+  services: AppServices,
+): DefinedInitialDataOptions<Data> {
   const read = (): Data => query.read(services);
-  const queryOptions: DefinedInitialDataOptions<Data, Error, Value> = {
-    ...options,
+  return {
     queryKey: [query.key],
     queryFn: read,
     initialData: read as () => NonUndefinedGuard<Data>,
   };
-  return useQuery(queryOptions).data;
+}
+
+/** The component re-renders only when the value returned by `select` changes. */
+export function useStoredQuery<Data, Value>(
+  query: StoredQuery<Data>,
+  select: (data: Data) => Value,
+): Value {
+  const options = createQueryOptions(query, useServices());
+  return useQuery({ ...options, select }).data;
 }
 
 /**

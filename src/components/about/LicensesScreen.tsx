@@ -24,6 +24,7 @@ function LicenseRow({ name, license, copyright }: (typeof licenses)[number]): Re
       <TouchableRow
         aria-expanded={isExpanded}
         title={name}
+        isTitleIsolated
         subtitle={license}
         trailing={
           <Icon name={isExpanded ? "expand-less" : "expand-more"} color={colors.textMuted} />

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Chip } from "@/src/components/ui/Chip";
-import { SearchField } from "@/src/components/ui/SearchField";
 import { TabScreen } from "@/src/components/ui/TabScreen";
 import { CATALOG_FILTERS, type CatalogFilter, matchesFilter } from "@/src/domain/catalogFilter";
 import { useDueIds, useMemorizedIds } from "@/src/hooks/useProgress";
@@ -17,6 +16,7 @@ import type { ProgressStatus } from "@/src/types/models";
 
 import { CatalogEmptyState } from "./CatalogEmptyState";
 import { CatalogRow } from "./CatalogRow";
+import { SearchField } from "./SearchField";
 import { SupplicationList } from "./SupplicationList";
 
 export function CatalogScreen(): ReactElement {

@@ -45,7 +45,7 @@ export function SupplicationList({ supplications, renderRow, emptyState }: Props
       ListEmptyComponent={emptyState}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -27,6 +27,7 @@ export function ListChoices({ kind, isSelected, onPress, emptyState }: Props): R
           kind={kind}
           isSelected={isSelected(list)}
           title={list.name}
+          isTitleIsolated
           subtitle={formatListSize(list, translation)}
           onPress={() => onPress(list)}
         />

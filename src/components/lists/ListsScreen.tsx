@@ -40,7 +40,7 @@ export function ListsScreen({
     );
     return {
       label: `${list.name}, ${size}`,
-      row: <Row title={list.name} subtitle={size} leading={badge} />,
+      row: <Row title={list.name} isTitleIsolated subtitle={size} leading={badge} />,
       onPress: () => listsNavigation.navigate("ListDetail", { listId: list.id }),
       onPressOptions: () => navigation.navigate("ListOptions", { listId: list.id }),
     };

@@ -11,6 +11,7 @@ import { useList, useLists } from "@/src/hooks/useLists";
 import { useServices } from "@/src/hooks/useServices";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
+import { isolateText } from "@/src/i18n/bidi";
 
 type OptionProps = {
   icon: IconName;
@@ -50,7 +51,7 @@ function OptionsSheet<Item>({
 
   return (
     <Sheet label={title}>
-      <SheetTitle>{title}</SheetTitle>
+      <SheetTitle>{isolateText(title)}</SheetTitle>
       <SheetContent>
         <Option
           icon="arrow-upward"

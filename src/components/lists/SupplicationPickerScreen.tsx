@@ -2,12 +2,12 @@ import { type ReactElement, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 
 import { NoSearchResults } from "@/src/components/catalog/CatalogEmptyState";
+import { SearchField } from "@/src/components/catalog/SearchField";
 import { SupplicationList } from "@/src/components/catalog/SupplicationList";
 import { SupplicationRow } from "@/src/components/text/SupplicationRow";
 import { Button } from "@/src/components/ui/Button";
 import { MessageBar } from "@/src/components/ui/MessageBar";
 import { SelectionIcon } from "@/src/components/ui/Row";
-import { SearchField } from "@/src/components/ui/SearchField";
 import { TopBar } from "@/src/components/ui/TopBar";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";

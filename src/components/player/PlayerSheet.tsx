@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RecitedPhrases } from "@/src/components/text/RecitedText";
 import { AutoScrollView } from "@/src/components/ui/AutoScrollView";
+import { Deferred } from "@/src/components/ui/Deferred";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { usePlayerSupplication } from "@/src/hooks/usePlayback";
 import { useTranslation } from "@/src/hooks/useTranslation";
@@ -22,33 +23,36 @@ export function PlayerSheet(): ReactElement {
   const supplication = usePlayerSupplication();
   const backgroundColor = TOPIC_COLORS[supplication.topic].headerBackground;
 
+  // The sheet starts to slide in with only its top bar, and the rest mounts during the slide.
   return (
     <Sheet
       label={t("player")}
       isFullHeight
       backgroundColor={backgroundColor}
       footer={
-        <>
+        <Deferred>
           <ExplanationNotice supplicationId={supplication.id} />
           <View style={{ direction: "ltr" }}>
             <SeekBar key={supplication.id} supplication={supplication} />
             <TransportControls backgroundColor={backgroundColor} />
           </View>
           <PlaybackOptions backgroundColor={backgroundColor} />
-        </>
+        </Deferred>
       }
     >
       <PlayerTopBar supplication={supplication} />
-      <AutoScrollView key={supplication.id} alwaysBounceVertical={false}>
-        <TrackHeading supplication={supplication} />
-        <View style={styles.text}>
-          <RecitedPhrases
-            supplication={supplication}
-            color={HEADER_COLORS.text}
-            highlight={HIGHLIGHT}
-          />
-        </View>
-      </AutoScrollView>
+      <Deferred>
+        <AutoScrollView key={supplication.id} alwaysBounceVertical={false}>
+          <TrackHeading supplication={supplication} />
+          <View style={styles.text}>
+            <RecitedPhrases
+              supplication={supplication}
+              color={HEADER_COLORS.text}
+              highlight={HIGHLIGHT}
+            />
+          </View>
+        </AutoScrollView>
+      </Deferred>
     </Sheet>
   );
 }

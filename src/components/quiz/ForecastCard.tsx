@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DueBadge } from "@/src/components/review/DueBadge";
@@ -20,7 +20,8 @@ export function ForecastCard(): ReactElement {
   const translation = useTranslation();
   const { t } = translation;
   const memorizedCount = useMemorizedIds().length;
-  const days = useProgressValue(forecastReviews);
+  // Deferred, so that a grade on another screen does not wait for the chart.
+  const days = useDeferredValue(useProgressValue(forecastReviews));
   const maxReviewCount = Math.max(1, ...days.map((day) => day.reviewCount));
 
   return (

@@ -22,6 +22,7 @@ function ScoreRow({ session }: { session: QuizSession }): ReactElement {
   return (
     <Row
       title={list?.name ?? t(`scope_${session.scope}`)}
+      isTitleIsolated={list !== null}
       subtitle={joinDetails(t(`mode_${session.mode}`), date)}
       trailing={
         <AppText variant="button" color={colors.primary}>

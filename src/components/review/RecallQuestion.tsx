@@ -4,6 +4,7 @@ import { HiddenWordsCard } from "@/src/components/text/HiddenWordsCard";
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import { Deferred } from "@/src/components/ui/Deferred";
 import { TaskLayout } from "@/src/components/ui/TaskLayout";
 import { getWords } from "@/src/domain/words";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
@@ -54,7 +55,7 @@ export function RecallQuestion({ supplication, onGrade }: Props): ReactElement {
       {isRevealed ? (
         <RevealedCard supplication={supplication} />
       ) : (
-        <>
+        <Deferred>
           <HiddenWordsCard
             words={words}
             revealedIndices={Array.from({ length: hintCount }, (_, index) => index)}
@@ -63,7 +64,7 @@ export function RecallQuestion({ supplication, onGrade }: Props): ReactElement {
           <AppText fontSize={14} color={colors.textMuted} isCentered>
             {t("recallPrompt")}
           </AppText>
-        </>
+        </Deferred>
       )}
     </TaskLayout>
   );

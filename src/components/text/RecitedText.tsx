@@ -5,7 +5,7 @@ import { ArabicText } from "@/src/components/ui/ArabicText";
 import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
 import { getPunctuatedText, getWords } from "@/src/domain/words";
 import { useSpokenText } from "@/src/hooks/usePlayback";
-import { useSetting } from "@/src/hooks/useSetting";
+import { useDeferredFontSize } from "@/src/hooks/useSetting";
 import type { Tint } from "@/src/theme/colors";
 import type { Phrase, Supplication } from "@/src/types/catalog";
 
@@ -29,7 +29,7 @@ export function RecitedParagraph({
   color,
   onPressWord,
 }: Props & { phrases: readonly Phrase[] }): ReactElement {
-  const fontSize = useSetting("ar_font_pt");
+  const fontSize = useDeferredFontSize("ar_font_pt");
   const spokenText = useSpokenText(supplication, phrases);
   // Only colors vary between spans: any other style would change line breaks on Android.
   const highlightStyle = { color: highlight.accent, backgroundColor: highlight.container };
@@ -74,7 +74,7 @@ export function RecitedPhrases(props: Props): ReactElement {
 /** A supplication's whole text: one paragraph if it is short, otherwise one per phrase. */
 export function RecitedText(props: Props): ReactElement {
   const { phrases } = props.supplication;
-  const areaRatio = Math.max(1, useSetting("ar_font_pt") / RUNNING_TEXT_FONT_PT) ** 2;
+  const areaRatio = Math.max(1, useDeferredFontSize("ar_font_pt") / RUNNING_TEXT_FONT_PT) ** 2;
   return getWords(phrases).length * areaRatio <= MAX_RUNNING_TEXT_WORDS ? (
     <RecitedParagraph {...props} phrases={phrases} />
   ) : (

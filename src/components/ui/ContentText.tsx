@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { useSetting } from "@/src/hooks/useSetting";
+import { useDeferredFontSize } from "@/src/hooks/useSetting";
 
 import { AppText, type AppTextProps } from "./AppText";
 
 /** A translation, transcription or explanation, at the size chosen in Settings. */
 export function ContentText(props: AppTextProps): ReactElement {
-  return <AppText fontSize={useSetting("content_font_pt")} {...props} />;
+  return <AppText fontSize={useDeferredFontSize("content_font_pt")} {...props} />;
 }

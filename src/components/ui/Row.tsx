@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/src/hooks/useTheme";
+import { isolateText } from "@/src/i18n/bidi";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -9,20 +10,29 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 type ContentProps = {
   title: string;
+  /** Set for a title whose direction can differ from the interface's, such as a list name. */
+  isTitleIsolated?: boolean;
   subtitle?: string;
   color?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
 
-export function Row({ title, subtitle, color, leading, trailing }: ContentProps): ReactElement {
+export function Row({
+  title,
+  isTitleIsolated,
+  subtitle,
+  color,
+  leading,
+  trailing,
+}: ContentProps): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
         <AppText variant="label" color={color}>
-          {title}
+          {isTitleIsolated ? isolateText(title) : title}
         </AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color={colors.textMuted}>
@@ -37,6 +47,7 @@ export function Row({ title, subtitle, color, leading, trailing }: ContentProps)
 
 export function TouchableRow({
   title,
+  isTitleIsolated,
   subtitle,
   color,
   leading,
@@ -45,7 +56,14 @@ export function TouchableRow({
 }: ContentProps & TouchableProps): ReactElement {
   return (
     <Touchable aria-label={subtitle ? `${title}, ${subtitle}` : title} {...touchableProps}>
-      <Row title={title} subtitle={subtitle} color={color} leading={leading} trailing={trailing} />
+      <Row
+        title={title}
+        isTitleIsolated={isTitleIsolated}
+        subtitle={subtitle}
+        color={color}
+        leading={leading}
+        trailing={trailing}
+      />
     </Touchable>
   );
 }

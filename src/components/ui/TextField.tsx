@@ -8,7 +8,13 @@ import { FONTS } from "@/src/theme/typography";
 
 type Props = TextInputProps & { leading?: ReactNode; trailing?: ReactNode; hasError?: boolean };
 
-export function TextField({ leading, trailing, hasError, ...inputProps }: Props): ReactElement {
+export function TextField({
+  leading,
+  trailing,
+  hasError,
+  onFocus,
+  ...inputProps
+}: Props): ReactElement {
   const colors = useColors();
   const { direction } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
@@ -29,7 +35,10 @@ export function TextField({ leading, trailing, hasError, ...inputProps }: Props)
         maxFontSizeMultiplier={1.5}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         // Unlike Text, TextInput does not swap left and right in an RTL layout.
         style={[

@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 
 import { catalog } from "@/src/data/catalog";
-import { createSearchIndex, searchCatalog } from "@/src/domain/search";
+import { searchCatalog } from "@/src/domain/search";
+import { createSearchIndex } from "@/src/domain/searchIndex";
 
 const catalogIndex = createSearchIndex(catalog);
 

@@ -1,15 +1,17 @@
 import type { ReactElement } from "react";
 
+import { Icon } from "@/src/components/ui/Icon";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { TextField } from "@/src/components/ui/TextField";
+import { prepareSearchIndex } from "@/src/domain/searchIndex";
+import { useServices } from "@/src/hooks/useServices";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
-
-import { Icon } from "./Icon";
-import { IconButton } from "./IconButton";
-import { TextField } from "./TextField";
 
 type Props = { query: string; onChangeQuery: (query: string) => void };
 
 export function SearchField({ query, onChangeQuery }: Props): ReactElement {
+  const { getSearchIndex } = useServices();
   const colors = useColors();
   const { t } = useTranslation();
   return (
@@ -19,6 +21,8 @@ export function SearchField({ query, onChangeQuery }: Props): ReactElement {
       placeholder={t("searchPlaceholder")}
       value={query}
       onChangeText={onChangeQuery}
+      // The keyboard takes longer to open than the index takes to build.
+      onFocus={() => prepareSearchIndex(getSearchIndex())}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -35,7 +35,10 @@ export type SearchEntry = {
   getField(field: SearchField): string;
 };
 
-export function createSearchEntries(catalog: Catalog): SearchEntry[] {
+export type SearchIndex = readonly SearchEntry[];
+
+/** Does no text processing: each field is folded when it is first needed. */
+export function createSearchIndex(catalog: Catalog): SearchIndex {
   return catalog.map((supplication) => {
     const fields: Partial<Record<SearchField, string>> = {};
     return {
@@ -43,4 +46,13 @@ export function createSearchEntries(catalog: Catalog): SearchEntry[] {
       getField: (field) => (fields[field] ??= FIELD_BUILDERS[field](supplication)),
     };
   });
+}
+
+/** Folds the fields that most queries need, so that the first keys do not have to. */
+export function prepareSearchIndex(index: SearchIndex): void {
+  for (const { getField } of index) {
+    getField("arabic");
+    getField("french");
+    getField("transcription");
+  }
 }
