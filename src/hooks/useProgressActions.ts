@@ -38,10 +38,12 @@ export function useProgressActions(): ProgressActions {
   return {
     storeProgress,
     restoreSchedule,
-    storeGradedItem: (progress, finishedQuiz) =>
-      writeAndRefresh(services, [PROGRESS_QUERY, QUIZ_SESSIONS_QUERY], (database) =>
+    storeGradedItem: (progress, finishedQuiz) => {
+      const queries = finishedQuiz ? [PROGRESS_QUERY, QUIZ_SESSIONS_QUERY] : [PROGRESS_QUERY];
+      return writeAndRefresh(services, queries, (database) =>
         saveGradedItem(database, progress, finishedQuiz),
-      ),
+      );
+    },
     markAsMemorized: (progress) => {
       if (!storeProgress(markMemorized(progress, services.getNow()))) return false;
       playHaptic();
