@@ -28,6 +28,9 @@ const CONNECTING_VOWEL = /^[iu](?=[^aiu]{2})/;
 const WORD_ENDING = /^(.{4,}?)(?:(?<=a)t(?:[aiu]n?)?|[aiu]n?|h)$/;
 /** The last vowel of "anta", which a pause drops. So short a stem must end a word to match. */
 const SHORT_WORD_ENDING = /^(.{3})[aiu]$/;
+/** Words that name any supplication, as in "doua du voyage", and that few texts contain. */
+const GENERIC_TERM = /^(?:(?:ال)?(?:دعاء|[اأ]دعي[ةه])|invocations?|d[ou]{1,2}'?aa?s?|du|de|pour)$/;
+const ARABIC_ARTICLE = /^ال(?=.{3})/;
 // Shorter terms would match unrelated text across word boundaries.
 const MIN_LOOSE_ARABIC_LENGTH = 3;
 const MIN_JOINED_TRANSCRIPTION_LENGTH = 6;
@@ -106,6 +109,26 @@ function createMatchers(index: SearchIndex, terms: readonly string[]): Matcher[]
   });
 }
 
+function createExplanationMatcher(term: string): Matcher {
+  const spelling = ARABIC_LETTER.test(term)
+    ? foldArabic(term).replace(ARABIC_ARTICLE, "")
+    : ` ${foldFrench(term)} `;
+  return (entry) => spelling.trim() !== "" && entry.getField("explanation").includes(spelling);
+}
+
+function filterEntries(index: SearchIndex, matchers: readonly Matcher[]): SearchEntry[] {
+  return index.filter((entry) => matchers.every((matchesTerm) => matchesTerm(entry)));
+}
+
+/** Widens a search that finds nothing: first without generic terms, then to the explanations. */
+function findMatches(index: SearchIndex, terms: readonly string[]): SearchEntry[] {
+  const matches = filterEntries(index, createMatchers(index, terms));
+  const specificTerms = terms.filter((term) => !GENERIC_TERM.test(term));
+  if (matches.length > 0 || specificTerms.length === 0) return matches;
+  if (specificTerms.length < terms.length) return findMatches(index, specificTerms);
+  return filterEntries(index, terms.map(createExplanationMatcher));
+}
+
 /**
  * Returns the supplications that match every term of `query`, in catalog order, except that a
  * match by entry number comes first. A blank `query` returns all of them.
@@ -116,8 +139,7 @@ export function searchCatalog(index: SearchIndex, query: string): Supplication[]
   const isOnlyPunctuation = terms.length === 0 && normalizedQuery !== "";
   if (isOnlyPunctuation) return [];
 
-  const matchers = createMatchers(index, terms);
-  const matches = index.filter((entry) => matchers.every((matchesTerm) => matchesTerm(entry)));
+  const matches = findMatches(index, terms);
   const numberMatches = matches.filter((entry) => terms.some((term) => isEntryNumber(term, entry)));
   return [...new Set([...numberMatches, ...matches])].map((entry) => entry.supplication);
 }

@@ -25,6 +25,8 @@ const FIELD_BUILDERS = {
   transcription: (supplication) => foldTranscription(listTranscriptionForms(supplication)),
   joinedTranscription: ({ transliteration }) =>
     foldTranscription(transliteration.replace(/[\s,.]/g, "")),
+  explanation: ({ explanation_ar, explanation_fr, source }) =>
+    ` ${foldArabic(explanation_ar)} ${foldFrench(explanation_fr)} ${source.book_number} `,
 } satisfies Record<string, (supplication: Supplication) => string>;
 
 type SearchField = keyof typeof FIELD_BUILDERS;

@@ -5,7 +5,7 @@ import { usePlayback } from "./usePlayback";
 import { useTranslation } from "./useTranslation";
 
 type QueuePosition = {
-  /** Null while the queue is the whole catalog. */
+  /** Null if the queue is the whole catalog, or a list that does not hold the supplication. */
   listName: string | null;
   positionLabel: string;
 };
@@ -13,7 +13,7 @@ type QueuePosition = {
 export function useQueuePosition(supplicationId: number): QueuePosition {
   const { t } = useTranslation();
   const { listId, supplicationIds } = usePlayback((state) => state.queue);
-  const list = useList(listId);
+  const list = useList(supplicationIds.includes(supplicationId) ? listId : null);
   return {
     listName: list && isolateText(list.name),
     positionLabel: t("position", {

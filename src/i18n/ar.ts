@@ -157,6 +157,7 @@ export const ar: ArabicStrings = {
   discardNameQuestion: "أتريد الإغلاق دون حفظ هذا الاسم؟",
   discard: "إغلاق دون حفظ",
   playList: "تشغيل",
+  nowPlaying: "قيد التشغيل",
   readList: "قراءة",
   emptyListTitle: "هذه القائمة فارغة",
   emptyListMessage: "أضف أدعية ثم رتّبها كما تحب.",

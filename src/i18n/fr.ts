@@ -145,6 +145,7 @@ export const fr = {
   discardNameQuestion: "Fermer sans enregistrer ce nom\u00A0?",
   discard: "Abandonner",
   playList: "Tout écouter",
+  nowPlaying: "En cours",
   readList: "Lire",
   emptyListTitle: "Cette liste est vide",
   emptyListMessage: "Ajoutez des invocations, puis rangez-les dans l’ordre qui vous convient.",

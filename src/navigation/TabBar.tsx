@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { Route } from "@react-navigation/native";
+import { type Route, useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MiniPlayer } from "@/src/components/player/MiniPlayer";
 import { AppText } from "@/src/components/ui/AppText";
+import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useColors } from "@/src/hooks/useTheme";
@@ -64,8 +65,10 @@ function Tab({ route, isSelected, navigation }: TabProps): ReactElement {
 /** The mini player and the tabs, above the system's navigation bar. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
+  const isFocused = useIsFocused();
+  // The button that closes a sheet or a quiz lies over the tabs.
   return (
-    <>
+    <DoubleTapGuard stepKey={String(isFocused)}>
       <MiniPlayer />
       <View
         style={[
@@ -88,7 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           ))}
         </View>
       </View>
-    </>
+    </DoubleTapGuard>
   );
 }
 

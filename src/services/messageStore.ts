@@ -12,12 +12,24 @@ export type MessageStore = Pick<
   dismissMessage: () => void;
 };
 
+const MESSAGE_TIMEOUT_MS = 4000;
+const UNDO_TIMEOUT_MS = 10_000;
+
 /** Holds the one transient message that the focused screen shows. */
 export function createMessageStore(): MessageStore {
   const { setState, ...store } = createStore<Message | null>(() => null);
-  return {
-    ...store,
-    showMessage: (textKey, onUndo) => setState({ textKey, onUndo }, true),
-    dismissMessage: () => setState(null, true),
-  };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function dismissMessage(): void {
+    clearTimeout(timer);
+    setState(null, true);
+  }
+
+  function showMessage(textKey: TranslationKey, onUndo?: () => void): void {
+    clearTimeout(timer);
+    timer = setTimeout(dismissMessage, onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+    setState({ textKey, onUndo }, true);
+  }
+
+  return { ...store, showMessage, dismissMessage };
 }

@@ -4,6 +4,7 @@ import { GapQuestion } from "@/src/components/quiz/GapQuestion";
 import { ContentText } from "@/src/components/ui/ContentText";
 import { getItemAt } from "@/src/domain/getItemAt";
 import type { LessonStep } from "@/src/domain/lessonSteps";
+import { useLessonAids } from "@/src/hooks/useLessonAids";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Supplication } from "@/src/types/catalog";
@@ -26,6 +27,7 @@ export function LessonStepView({
   onRedoPhrase,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { showsTranslation } = useLessonAids();
   const colors = useColors();
   const { phrases, topic } = supplication;
   const heading = (
@@ -51,9 +53,11 @@ export function LessonStepView({
       const prompt = (
         <>
           {heading}
-          <ContentText language="fr" color={colors.textMuted} isCentered>
-            {phrase.translation_fr}
-          </ContentText>
+          {showsTranslation && (
+            <ContentText language="fr" color={colors.textMuted} isCentered>
+              {phrase.translation_fr}
+            </ContentText>
+          )}
         </>
       );
       return (

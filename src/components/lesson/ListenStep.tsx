@@ -10,6 +10,7 @@ import { ContentText } from "@/src/components/ui/ContentText";
 import { TaskLayout } from "@/src/components/ui/TaskLayout";
 import { getItemAt } from "@/src/domain/getItemAt";
 import { getPunctuatedText } from "@/src/domain/words";
+import { useLessonAids } from "@/src/hooks/useLessonAids";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
@@ -33,6 +34,7 @@ export function ListenStep({
   onContinue,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { showsTransliteration, showsTranslation } = useLessonAids();
   const colors = useColors();
   const tint = useTopicTint(supplication.topic);
   const previousFontSize = Math.round(useSetting("ar_font_pt") * PREVIOUS_PHRASE_SIZE_RATIO);
@@ -57,12 +59,16 @@ export function ListenStep({
         )}
         <RecitedParagraph supplication={supplication} phrases={[phrase]} highlight={tint} />
         <View style={styles.aids}>
-          <Transliteration topic={supplication.topic} isCentered>
-            {phrase.transliteration}
-          </Transliteration>
-          <ContentText language="fr" isCentered>
-            {phrase.translation_fr}
-          </ContentText>
+          {showsTransliteration && (
+            <Transliteration topic={supplication.topic} isCentered>
+              {phrase.transliteration}
+            </Transliteration>
+          )}
+          {showsTranslation && (
+            <ContentText language="fr" isCentered>
+              {phrase.translation_fr}
+            </ContentText>
+          )}
         </View>
       </Card>
     </TaskLayout>

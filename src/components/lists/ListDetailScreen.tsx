@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SupplicationRow } from "@/src/components/text/SupplicationRow";
 import { Button } from "@/src/components/ui/Button";
+import { ChipLabel } from "@/src/components/ui/Chip";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { MessageBar } from "@/src/components/ui/MessageBar";
@@ -10,7 +11,9 @@ import { TopBar } from "@/src/components/ui/TopBar";
 import { type ListsScreenProps, useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useListActions } from "@/src/hooks/useListActions";
 import { useList } from "@/src/hooks/useLists";
+import { usePlayback } from "@/src/hooks/usePlayback";
 import { useServices } from "@/src/hooks/useServices";
+import { useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
 import type { UserList } from "@/src/types/models";
@@ -18,6 +21,17 @@ import type { UserList } from "@/src/types/models";
 import { ListHeader } from "./ListHeader";
 import type { ReorderableCardContent } from "./ReorderableCard";
 import { ReorderableList } from "./ReorderableList";
+
+function PlayingMark({ supplicationId }: { supplicationId: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const { primary } = useTints();
+  const isPlaying = usePlayback(
+    (state) => state.isPlaying && state.track?.supplicationId === supplicationId,
+  );
+  return isPlaying ? (
+    <ChipLabel isCompact icon="headphones" label={t("nowPlaying")} tint={primary} />
+  ) : null;
+}
 
 function ListItems({ list }: { list: UserList }): ReactElement {
   const navigation = useAppNavigation();
@@ -30,7 +44,12 @@ function ListItems({ list }: { list: UserList }): ReactElement {
     const supplication = getSupplication(supplicationId);
     return {
       label: supplication[`title_${language}`],
-      row: <SupplicationRow supplication={supplication} />,
+      row: (
+        <SupplicationRow
+          supplication={supplication}
+          titleAccessory={<PlayingMark supplicationId={supplicationId} />}
+        />
+      ),
       onPress: () => {
         playback.openList(list);
         playback.showPage(supplicationId);

@@ -9,6 +9,7 @@ import { Row } from "@/src/components/ui/Row";
 import { FilledStar } from "@/src/components/ui/Star";
 import { TabScreen } from "@/src/components/ui/TabScreen";
 import { type ListsScreenProps, useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useIsTextLarge } from "@/src/hooks/useFontScale";
 import { useListActions } from "@/src/hooks/useListActions";
 import { useLists } from "@/src/hooks/useLists";
 import { useColors } from "@/src/hooks/useTheme";
@@ -27,6 +28,7 @@ export function ListsScreen({
   const translation = useTranslation();
   const { t } = translation;
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const lists = useLists();
   const { reorderLists } = useListActions();
   const openCreateSheet = (): void => navigation.navigate("CreateList", {});
@@ -40,7 +42,9 @@ export function ListsScreen({
     );
     return {
       label: `${list.name}, ${size}`,
-      row: <Row title={list.name} isTitleIsolated subtitle={size} leading={badge} />,
+      row: (
+        <Row title={list.name} isTitleIsolated subtitle={size} leading={!isTextLarge && badge} />
+      ),
       onPress: () => listsNavigation.navigate("ListDetail", { listId: list.id }),
       onPressOptions: () => navigation.navigate("ListOptions", { listId: list.id }),
     };

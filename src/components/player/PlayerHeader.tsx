@@ -75,7 +75,7 @@ export function TrackHeading({ supplication }: Props): ReactElement {
     <View style={styles.heading}>
       <StarPattern offsetY={TOP_BAR_HEIGHT} />
       {supplication.explanation_audio_url === null && (
-        <AppText variant="caption" fontSize={12} color={HEADER_COLORS.textMuted} isCentered>
+        <AppText variant="control" fontSize={12} color={HEADER_COLORS.textMuted} isCentered>
           {t("explanationNone")}
         </AppText>
       )}
@@ -87,7 +87,7 @@ export function TrackHeading({ supplication }: Props): ReactElement {
       <AppText role="heading" variant="heading" fontSize={22} color={HEADER_COLORS.text} isCentered>
         {supplication[`title_${language}`]}
       </AppText>
-      <AppText variant="caption" color={HEADER_COLORS.textMuted} isCentered>
+      <AppText variant="control" color={HEADER_COLORS.textMuted} isCentered>
         {subtitle}
       </AppText>
     </View>

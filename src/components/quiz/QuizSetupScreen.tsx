@@ -69,7 +69,17 @@ export function QuizSetupScreen({ route }: BottomTabScreenProps<TabParams, "Quiz
     });
 
   return (
-    <TabScreen title={t("tabQuiz")}>
+    <TabScreen
+      title={t("tabQuiz")}
+      footer={
+        <View style={styles.start}>
+          {isScopeEmpty && (
+            <Notice icon="info-outline" tint={tints.due} text={t("emptyScopeHint")} />
+          )}
+          <Button label={t("start")} disabled={isScopeEmpty} onPress={startQuiz} />
+        </View>
+      }
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <ForecastCard />
         <Section title={t("quizScope")}>
@@ -100,10 +110,6 @@ export function QuizSetupScreen({ route }: BottomTabScreenProps<TabParams, "Quiz
         </Section>
         <LatestScores />
       </ScrollView>
-      <View style={styles.start}>
-        {isScopeEmpty && <Notice icon="info-outline" tint={tints.due} text={t("emptyScopeHint")} />}
-        <Button label={t("start")} disabled={isScopeEmpty} onPress={startQuiz} />
-      </View>
     </TabScreen>
   );
 }

@@ -38,7 +38,7 @@ export function QueuePosition({ supplicationId }: { supplicationId: number }): R
       >
         {listName}
       </AppText>
-      <AppText variant="control" color={HEADER_COLORS.text}>
+      <AppText variant="control" color={HEADER_COLORS.text} style={styles.listPosition}>
         {positionLabel}
       </AppText>
       <Icon name="close" size={18} color={HEADER_COLORS.text} />
@@ -59,4 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: HEADER_COLORS.recessed,
   },
   listName: { flexShrink: 1 },
+  listPosition: { flexShrink: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
+import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { Touchable, type TouchableProps } from "@/src/components/ui/Touchable";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
@@ -65,24 +66,36 @@ export function ReaderActions({ supplication }: { supplication: Supplication }):
         onPress={() => navigation.navigate("AddToList", { supplicationId })}
       />
       <Action icon="share" label={t("share")} onPress={shareSupplication} />
-      <Action
-        role="checkbox"
-        aria-checked={progress.memorized}
-        icon={progress.memorized ? "check-box" : "check-box-outline-blank"}
-        label={t("memorized")}
-        color={progress.memorized ? accent : undefined}
-        onPress={() => (progress.memorized ? unmarkWithUndo(progress) : markAsMemorized(progress))}
-      />
+      {/* A double tap would otherwise unmark and mark again, which resets the schedule. */}
+      <DoubleTapGuard stepKey={String(progress.memorized)} style={styles.guard}>
+        <Action
+          role="checkbox"
+          aria-checked={progress.memorized}
+          icon={progress.memorized ? "check-box" : "check-box-outline-blank"}
+          label={t("memorized")}
+          color={progress.memorized ? accent : undefined}
+          onPress={() =>
+            progress.memorized ? unmarkWithUndo(progress) : markAsMemorized(progress)
+          }
+        />
+      </DoubleTapGuard>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", marginHorizontal: -12, paddingVertical: 4 },
+  guard: { flexGrow: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 4,
+    marginHorizontal: -12,
+    paddingVertical: 4,
+  },
   // Each cell takes its label's width and an equal share of the rest, so no label breaks.
   action: {
     flexGrow: 1,
-    flexShrink: 1,
+
     minWidth: 48,
     borderRadius: 16,
     paddingVertical: 8,

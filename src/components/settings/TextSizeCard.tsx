@@ -7,7 +7,6 @@ import { Card } from "@/src/components/ui/Card";
 import { ContentText } from "@/src/components/ui/ContentText";
 import { Divider } from "@/src/components/ui/Divider";
 import { IconButton } from "@/src/components/ui/IconButton";
-import { Row } from "@/src/components/ui/Row";
 import { FONT_STEP_PT, MAX_FONT_PT, MIN_FONT_PT } from "@/src/domain/fontSize";
 import { useServices } from "@/src/hooks/useServices";
 import { useSetting } from "@/src/hooks/useSetting";
@@ -26,30 +25,28 @@ function SizeStepper({
   const buttonProps = { size: 44, hitSlop: 2, backgroundColor: colors.surfaceMuted };
 
   return (
-    <Row
-      title={t(settingKey)}
-      trailing={
-        <View style={styles.stepper}>
-          <IconButton
-            {...buttonProps}
-            icon="remove"
-            label={t(`decrease_${settingKey}`)}
-            disabled={size <= MIN_FONT_PT}
-            onPress={() => updateSettings({ [settingKey]: size - FONT_STEP_PT })}
-          />
-          <AppText aria-live="polite" variant="button" isCentered style={styles.size}>
-            {String(size)}
-          </AppText>
-          <IconButton
-            {...buttonProps}
-            icon="add"
-            label={t(`increase_${settingKey}`)}
-            disabled={size >= MAX_FONT_PT}
-            onPress={() => updateSettings({ [settingKey]: size + FONT_STEP_PT })}
-          />
-        </View>
-      }
-    />
+    <View style={styles.row}>
+      <AppText variant="label">{t(settingKey)}</AppText>
+      <View style={styles.stepper}>
+        <IconButton
+          {...buttonProps}
+          icon="remove"
+          label={t(`decrease_${settingKey}`)}
+          disabled={size <= MIN_FONT_PT}
+          onPress={() => updateSettings({ [settingKey]: size - FONT_STEP_PT })}
+        />
+        <AppText aria-live="polite" variant="button" isCentered style={styles.size}>
+          {String(size)}
+        </AppText>
+        <IconButton
+          {...buttonProps}
+          icon="add"
+          label={t(`increase_${settingKey}`)}
+          disabled={size >= MAX_FONT_PT}
+          onPress={() => updateSettings({ [settingKey]: size + FONT_STEP_PT })}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -78,6 +75,14 @@ export function TextSizeCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: {
+    paddingVertical: 8,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    rowGap: 4,
+  },
   stepper: { flexDirection: "row", alignItems: "center" },
   size: { minWidth: 40 },
   sample: { paddingTop: 8, paddingBottom: 16 },

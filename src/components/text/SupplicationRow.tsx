@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/ui/AppText";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { StarBadge } from "@/src/components/ui/StarBadge";
+import { useIsTextLarge } from "@/src/hooks/useFontScale";
 import { useTranslation } from "@/src/hooks/useTranslation";
+import { formatNumberedTitle } from "@/src/i18n/format";
 import type { Supplication } from "@/src/types/catalog";
 
 type Props = { supplication: Supplication; titleAccessory?: ReactNode };
@@ -15,13 +17,16 @@ const FIRST_LINE_WORD_COUNT = 16;
 /** A supplication's number, title and first line of Arabic. */
 export function SupplicationRow({ supplication, titleAccessory }: Props): ReactElement {
   const { language } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      <StarBadge supplication={supplication} />
+      {!isTextLarge && <StarBadge supplication={supplication} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText variant="label" fontSize={14} style={styles.title}>
-            {supplication[`title_${language}`]}
+            {isTextLarge
+              ? formatNumberedTitle(supplication, language)
+              : supplication[`title_${language}`]}
           </AppText>
           {titleAccessory}
         </View>

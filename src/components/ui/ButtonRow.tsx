@@ -1,14 +1,11 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useFontScale } from "@/src/hooks/useFontScale";
-
-/** Above this system font scale, a label no longer fits half of a small phone's width. */
-const MAX_SIDE_BY_SIDE_SCALE = 1.2;
+import { useIsTextLarge } from "@/src/hooks/useFontScale";
 
 /** Lays its children out side by side in equal widths, or stacks them if the text is large. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
-  const isStacked = useFontScale() > MAX_SIDE_BY_SIDE_SCALE;
+  const isStacked = useIsTextLarge();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {Children.map(children, (child) => (

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -13,20 +13,12 @@ import { BUTTON_RADIUS, PADDED_COLUMN, TOUCH_TARGET } from "@/src/theme/layout";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
-const MESSAGE_TIMEOUT_MS = 4000;
-const UNDO_TIMEOUT_MS = 10_000;
-
 function VisibleMessage({ message }: { message: Message }): ReactElement {
   const { dismissMessage } = useServices().messageStore;
   const colors = useColors();
   const { t } = useTranslation();
   const { textKey, onUndo } = message;
   useAnnouncement(t(textKey));
-
-  useEffect(() => {
-    const timer = setTimeout(dismissMessage, message.onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [message, dismissMessage]);
 
   return (
     <View role="alert" style={[styles.bar, { backgroundColor: colors.text }]}>
@@ -54,12 +46,12 @@ function VisibleMessage({ message }: { message: Message }): ReactElement {
  * Shows the current message over the bottom of its parent. Every screen has one, because iOS
  * presents a sheet above any view outside it.
  */
-export function MessageBar(): ReactElement | null {
+export function MessageBar({ bottomMargin = 8 }: { bottomMargin?: number }): ReactElement | null {
   const message = useStore(useServices().messageStore);
   const isFocused = useIsFocused();
   if (!message || !isFocused) return null;
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, { bottom: bottomMargin }]}>
       <View style={styles.column}>
         <VisibleMessage message={message} />
       </View>
@@ -68,7 +60,7 @@ export function MessageBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", start: 0, end: 0, bottom: 8, pointerEvents: "box-none" },
+  overlay: { position: "absolute", start: 0, end: 0, pointerEvents: "box-none" },
   column: PADDED_COLUMN,
   bar: { borderRadius: BUTTON_RADIUS, flexDirection: "row", alignItems: "center" },
   text: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },

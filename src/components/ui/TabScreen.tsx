@@ -7,10 +7,10 @@ import { PADDED_COLUMN } from "@/src/theme/layout";
 import { AppText } from "./AppText";
 import { MessageBar } from "./MessageBar";
 
-type Props = PropsWithChildren<{ title: string; trailing?: ReactNode }>;
+type Props = PropsWithChildren<{ title: string; trailing?: ReactNode; footer?: ReactNode }>;
 
 /** The frame of a tab with a large title. */
-export function TabScreen({ title, trailing, children }: Props): ReactElement {
+export function TabScreen({ title, trailing, footer, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -20,8 +20,11 @@ export function TabScreen({ title, trailing, children }: Props): ReactElement {
         </AppText>
         {trailing}
       </View>
-      {children}
-      <MessageBar />
+      <View style={styles.screen}>
+        {children}
+        <MessageBar />
+      </View>
+      {footer}
     </KeyboardAvoidingView>
   );
 }

@@ -28,7 +28,7 @@ export function TaskLayout({ banner, footer, footerKey = 0, children }: Props): 
             {children}
           </View>
         </AutoScrollView>
-        <MessageBar />
+        <MessageBar bottomMargin={footer ? undefined : bottomMargin} />
       </View>
       {footer && (
         <DoubleTapGuard stepKey={footerKey} style={[styles.footer, { marginBottom: bottomMargin }]}>

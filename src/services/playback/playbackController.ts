@@ -122,7 +122,9 @@ export function createPlaybackController(options: Options): PlaybackController {
 
   function playList(list: UserList): void {
     if (!navigator.openList(list)) return;
-    settingsStore.updateSettings({ auto_next: true });
+    // Repeat "one" would never leave the first item.
+    const { repeat } = settingsStore.getState();
+    settingsStore.updateSettings({ auto_next: true, repeat: repeat === "one" ? "off" : repeat });
     moveToEntry(store.getState().visibleId, true);
   }
 
