@@ -29,7 +29,7 @@ const WORD_ENDING = /^(.{4,}?)(?:(?<=a)t(?:[aiu]n?)?|[aiu]n?|h)$/;
 /** The last vowel of "anta", which a pause drops. So short a stem must end a word to match. */
 const SHORT_WORD_ENDING = /^(.{3})[aiu]$/;
 /** Words that name any supplication, as in "doua du voyage", and that few texts contain. */
-const GENERIC_TERM = /^(?:(?:ال)?(?:دعاء|[اأ]دعي[ةه])|invocations?|d[ou]{1,2}'?aa?s?|du|de|pour)$/;
+const GENERIC_TERM = /^(?:(?:ال)?(?:دعاء|ادعيه)|invocations?|d[ou]{1,2}'?aa?s?|du|de|pour)$/;
 const ARABIC_ARTICLE = /^ال(?=.{3})/;
 // Shorter terms would match unrelated text across word boundaries.
 const MIN_LOOSE_ARABIC_LENGTH = 3;
@@ -123,8 +123,8 @@ function filterEntries(index: SearchIndex, matchers: readonly Matcher[]): Search
 /** Widens a search that finds nothing: first without generic terms, then to the explanations. */
 function findMatches(index: SearchIndex, terms: readonly string[]): SearchEntry[] {
   const matches = filterEntries(index, createMatchers(index, terms));
-  const specificTerms = terms.filter((term) => !GENERIC_TERM.test(term));
-  if (matches.length > 0 || specificTerms.length === 0) return matches;
+  const specificTerms = terms.filter((term) => !GENERIC_TERM.test(foldArabic(term)));
+  if (matches.length > 0) return matches;
   if (specificTerms.length < terms.length) return findMatches(index, specificTerms);
   return filterEntries(index, terms.map(createExplanationMatcher));
 }
