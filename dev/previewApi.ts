@@ -3,12 +3,12 @@ import {
   outputsStore,
   type PreviewControls,
   type PreviewOutputs,
-  STORAGE_KEYS,
 } from "./previewState";
 import { writeSample } from "./sampleData";
 import { getPreviewNowMs } from "./standIns/previewClock";
 import type { PreviewDatabaseFile } from "./standIns/previewDatabase";
 import type { PreviewNotifications } from "./standIns/previewNotifications";
+import { STORAGE_KEYS } from "./storageKeys";
 
 /** `window.jawamiPreview` in the app's document, for the control panel and for browser tests. */
 export type PreviewApi = {

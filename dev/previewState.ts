@@ -2,13 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Settings } from "@/src/types/models";
 
-/** The localStorage keys of the preview. See dev/README.md. */
-export const STORAGE_KEYS = {
-  controls: "jawami.preview.controls",
-  outputs: "jawami.preview.outputs",
-  database: "jawami.preview.database",
-  seed: "jawami.preview.seed",
-} as const;
+import { STORAGE_KEYS } from "./storageKeys";
 
 /** The contents of a new database, applied in this order when none is stored. */
 export type PreviewSeed = {

@@ -1,5 +1,5 @@
 import type { SQLiteBindParams, SQLiteBindValue, SQLiteRunResult } from "expo-sqlite";
-import type { BindParams, Database as SqlJsDatabase, SqlValue } from "sql.js";
+import type { BindParams, Database as SqlJsDatabase } from "sql.js";
 
 import type { Database } from "@/src/types/dependencies";
 
@@ -17,11 +17,8 @@ function toBindParams(bindArguments: BindArguments): BindParams {
 }
 
 /**
- * Adapts a sql.js connection to the synchronous API of expo-sqlite.
- *
- * `onCommit` runs after each transaction and after each write outside one. It is the only safe
- * time to call `sqlJsDatabase.export()`, which reopens the connection: no transaction is open,
- * and the adapter restores the `foreign_keys` pragma afterwards.
+ * Adapts a sql.js connection to the synchronous API of expo-sqlite. `onCommit` runs after each
+ * transaction and after each write outside one.
  */
 export function createSqlJsDatabase(sqlJsDatabase: SqlJsDatabase, onCommit?: () => void): Database {
   let isInTransaction = false;
@@ -38,18 +35,8 @@ export function createSqlJsDatabase(sqlJsDatabase: SqlJsDatabase, onCommit?: () 
     }
   }
 
-  function readValue(source: string): SqlValue | undefined {
-    return sqlJsDatabase.exec(source)[0]?.values[0]?.[0];
-  }
-
   function notifyCommit(): void {
-    if (isInTransaction || !onCommit) return;
-    const hasForeignKeys = readValue("PRAGMA foreign_keys") === 1;
-    try {
-      onCommit();
-    } finally {
-      if (hasForeignKeys) sqlJsDatabase.exec("PRAGMA foreign_keys = ON");
-    }
+    if (!isInTransaction) onCommit?.();
   }
 
   return {
@@ -61,7 +48,9 @@ export function createSqlJsDatabase(sqlJsDatabase: SqlJsDatabase, onCommit?: () 
       readRows(source, ...bindArguments);
       const result = {
         changes: sqlJsDatabase.getRowsModified(),
-        lastInsertRowId: Number(readValue("SELECT last_insert_rowid()")),
+        lastInsertRowId: Number(
+          sqlJsDatabase.exec("SELECT last_insert_rowid()")[0]?.values[0]?.[0],
+        ),
       };
       notifyCommit();
       return result;

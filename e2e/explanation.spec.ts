@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { EXPLAINED_ID, getSupplication } from "./support/catalog";
+import { EXPLAINED_ID, getSupplication } from "@/test/supplications";
+
 import {
   EXPLANATION_URL,
   failRequests,

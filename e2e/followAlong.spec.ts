@@ -2,9 +2,9 @@ import { expect, type Locator } from "@playwright/test";
 
 import { getItemAt } from "@/src/domain/getItemAt";
 import { getPunctuatedText } from "@/src/domain/words";
+import { getSupplication, getSupplicationWords, LONGEST_ID } from "@/test/supplications";
 
 import type { AppDriver } from "./support/AppDriver";
-import { getEntryWords, getSupplication, LONGEST_ID } from "./support/catalog";
 import { test } from "./support/fixtures";
 
 /** Records the highlighted word and the position of every word, at each change of `paragraph`. */
@@ -35,15 +35,15 @@ test("the highlight visits every word in order and moves none", async ({ app, pa
   const recording = await recordHighlights(page.getByText(getSupplication(1).text_ar));
 
   await app.pressButton("listen");
-  await app.audio.expectFinished([1]);
+  await app.audio.expectPlaybackFinished([1]);
 
   const { words, layouts, initialLayout } = await recording.jsonValue();
-  expect(words).toEqual(getEntryWords(1).map(getPunctuatedText));
+  expect(words).toEqual(getSupplicationWords(1).map(getPunctuatedText));
   expect(layouts).toEqual(words.map(() => initialLayout));
 });
 
 async function expectLastWordFollowed(app: AppDriver, supplicationId: number) {
-  const lastWord = getEntryWords(supplicationId).at(-1)!;
+  const lastWord = getSupplicationWords(supplicationId).at(-1)!;
   await app.audio.expectPlaying(supplicationId);
   await app.audio.freezeAt(lastWord.timing!.start_ms + 50);
 

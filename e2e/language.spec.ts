@@ -2,8 +2,8 @@ import { expect, type Page } from "@playwright/test";
 
 import { TRANSLATIONS } from "@/src/i18n/translation";
 import type { Language } from "@/src/types/models";
+import { getSupplication } from "@/test/supplications";
 
-import { getSupplication } from "./support/catalog";
 import { test } from "./support/fixtures";
 import { getBox } from "./support/gestures";
 

@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 
 import { getItemAt } from "@/src/domain/getItemAt";
+import { getSupplication, getSupplicationWords, SHORTEST_ID } from "@/test/supplications";
 
 import type { AppDriver } from "./support/AppDriver";
-import { getEntryWords, getSupplication, SHORTEST_ID } from "./support/catalog";
 import { test } from "./support/fixtures";
 import { fillGaps } from "./support/questions";
 
@@ -22,7 +22,7 @@ for (const playback_rate of [0.75, 1]) {
     await page.getByText(word.text_ar, { exact: true }).first().click();
 
     await app.pressButton("playPhrase");
-    await app.audio.expectFinished([1]);
+    await app.audio.expectPlaybackFinished([1]);
 
     await expectStopAfterPhrase(app, 1);
   });
@@ -54,7 +54,7 @@ test("a finished lesson can mark its entry as memorized", async ({ app }) => {
   await app.open({ seed: { settings: { last_page: SHORTEST_ID } } });
   await app.pressButton("learn");
   await app.pressButton("continue");
-  await fillGaps(app, getEntryWords(SHORTEST_ID));
+  await fillGaps(app, getSupplicationWords(SHORTEST_ID));
   await app.pressButton("continue");
   await app.pressButton("reveal");
   await app.pressButton("continue");

@@ -1,10 +1,11 @@
 import { expect } from "@playwright/test";
 
+import { SHORTEST_ID } from "@/test/supplications";
+
 import type { AppDriver } from "./support/AppDriver";
-import { SHORTEST_ID } from "./support/catalog";
 import { test } from "./support/fixtures";
 import { getOptionsButtons, openList, startRowDrag } from "./support/lists";
-import { insertList, insertMemorized } from "./support/seeds";
+import { insertList, insertMemorizedProgress } from "./support/seeds";
 
 async function dragFirstRowDown(app: AppDriver, rowCount: number) {
   await startRowDrag(app, rowCount);
@@ -37,7 +38,9 @@ test("a list created with 5 and 2, then dragged to 2, 5, plays 2 then 5", async 
 });
 
 test("deleting a list keeps the memorized flags", async ({ app }) => {
-  await app.open({ seed: { sql: insertList("Morning", [2, 5]) + insertMemorized([2], 1) } });
+  await app.open({
+    seed: { sql: insertList("Morning", [2, 5]) + insertMemorizedProgress([2], 1) },
+  });
   await openList(app, "Morning");
 
   await app.pressButton("deleteList");
@@ -55,7 +58,7 @@ test("playback stops after the last item of a list", async ({ app }) => {
 
   await app.pressButton("playList");
 
-  await app.audio.expectFinished([SHORTEST_ID]);
+  await app.audio.expectPlaybackFinished([SHORTEST_ID]);
   await expect(app.getButton("play")).toBeVisible();
 });
 

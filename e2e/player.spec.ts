@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 
 import type { Settings } from "@/src/types/models";
+import { getSupplication, LONGEST_ID, SHORTEST_ID } from "@/test/supplications";
 
 import type { AppDriver } from "./support/AppDriver";
-import { getSupplication, LONGEST_ID, SHORTEST_ID } from "./support/catalog";
 import { test } from "./support/fixtures";
 import { getBox } from "./support/gestures";
 
@@ -102,7 +102,7 @@ test("playback stops at the end of a track by default", async ({ app }) => {
 
   await app.pressButton("play");
 
-  await app.audio.expectFinished([SHORTEST_ID]);
+  await app.audio.expectPlaybackFinished([SHORTEST_ID]);
   await expect(app.getButton("play")).toBeVisible();
 });
 

@@ -1,9 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
 import { PHONE_VIEWPORT } from "@/scripts/preview/openApp";
+import { EXPLAINED_ID, getSupplication } from "@/test/supplications";
 
 import type { AppDriver } from "./support/AppDriver";
-import { EXPLAINED_ID, getSupplication } from "./support/catalog";
 import { test } from "./support/fixtures";
 
 function getFrame(page: Page) {

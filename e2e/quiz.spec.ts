@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { getEntryWords, LONGEST_ID } from "./support/catalog";
+import { getSupplicationWords, LONGEST_ID } from "@/test/supplications";
+
 import { test } from "./support/fixtures";
 import { getBox } from "./support/gestures";
 import {
@@ -13,10 +14,10 @@ import {
   pickWrongOption,
   startQuiz,
 } from "./support/questions";
-import { insertMemorized } from "./support/seeds";
+import { insertMemorizedProgress } from "./support/seeds";
 
 const SELECT_SESSIONS = "SELECT mode, score, total FROM quiz_session";
-const WORDS = getEntryWords(1);
+const WORDS = getSupplicationWords(1);
 
 test("Start is disabled with a hint when nothing is memorized", async ({ app }) => {
   await app.open();
@@ -28,7 +29,7 @@ test("Start is disabled with a hint when nothing is memorized", async ({ app }) 
 });
 
 test("a recall quiz shows and stores its score", async ({ app }) => {
-  await app.open({ seed: { sql: insertMemorized([1, 2], 1) } });
+  await app.open({ seed: { sql: insertMemorizedProgress([1, 2], 1) } });
   await startQuiz(app, "recall");
 
   await gradeRecall(app, "knew");
@@ -41,7 +42,7 @@ test("a recall quiz shows and stores its score", async ({ app }) => {
 });
 
 test("a gap quiz without a wrong pick counts as known", async ({ app }) => {
-  await app.open({ seed: { sql: insertMemorized([1], 1) } });
+  await app.open({ seed: { sql: insertMemorizedProgress([1], 1) } });
   await startQuiz(app, "gaps");
 
   await fillGaps(app, WORDS);
@@ -52,7 +53,7 @@ test("a gap quiz without a wrong pick counts as known", async ({ app }) => {
 });
 
 test("one wrong pick makes a gap question missed", async ({ app }) => {
-  await app.open({ seed: { sql: insertMemorized([1], 1) } });
+  await app.open({ seed: { sql: insertMemorizedProgress([1], 1) } });
   await startQuiz(app, "gaps");
   const answer = await findGapAnswer(app, WORDS);
 
@@ -65,10 +66,10 @@ test("one wrong pick makes a gap question missed", async ({ app }) => {
 });
 
 test("each gap of the longest entry scrolls into view above fixed options", async ({ app }) => {
-  const words = getEntryWords(LONGEST_ID);
+  const words = getSupplicationWords(LONGEST_ID);
   const gapCount = 21;
   await app.open({
-    seed: { sql: insertMemorized([LONGEST_ID], 1), settings: { ar_font_pt: 40 } },
+    seed: { sql: insertMemorizedProgress([LONGEST_ID], 1), settings: { ar_font_pt: 40 } },
   });
   await startQuiz(app, "gaps");
   const optionsBox = await getBox(getGapOptions(app));

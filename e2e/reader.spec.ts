@@ -1,14 +1,15 @@
 import { expect } from "@playwright/test";
 
+import { getSupplication } from "@/test/supplications";
+
 import type { AppDriver } from "./support/AppDriver";
-import { getSupplication } from "./support/catalog";
 import { test } from "./support/fixtures";
-import { dragBy } from "./support/gestures";
+import { dragElement } from "./support/gestures";
 
 const SWIPE_DISTANCE = 150;
 
 function swipePage(app: AppDriver, x: number) {
-  return dragBy(app.getByTestId("reader-pager"), { x });
+  return dragElement(app.getByTestId("reader-pager"), { x });
 }
 
 test("a first launch shows supplication 1 with its vowel marks", async ({ app, page }) => {

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { test } from "./support/fixtures";
 import { gradeRecall, openReview } from "./support/questions";
-import { insertMemorized } from "./support/seeds";
+import { insertMemorizedProgress } from "./support/seeds";
 
 const SELECT_STAGES = "SELECT supplication_id AS id, stage, lapses FROM progress ORDER BY 1";
 
@@ -20,7 +20,9 @@ test("a memorized entry is due the next day until it is reviewed", async ({ app 
 });
 
 test("a review stores each grade and ends with the score", async ({ app }) => {
-  await app.open({ seed: { sql: insertMemorized([1], -2) + insertMemorized([2], -1) } });
+  await app.open({
+    seed: { sql: insertMemorizedProgress([1], -2) + insertMemorizedProgress([2], -1) },
+  });
   await openReview(app, 2);
 
   await gradeRecall(app, "missed");
@@ -34,7 +36,9 @@ test("a review stores each grade and ends with the score", async ({ app }) => {
 });
 
 test("a double click grades once and leaves the next item hidden", async ({ app }) => {
-  await app.open({ seed: { sql: insertMemorized([1], -2) + insertMemorized([2], -1) } });
+  await app.open({
+    seed: { sql: insertMemorizedProgress([1], -2) + insertMemorizedProgress([2], -1) },
+  });
   await openReview(app, 2);
   await app.pressButton("reveal");
 

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { test } from "./support/fixtures";
-import { dragBy } from "./support/gestures";
+import { dragElement } from "./support/gestures";
 
 for (const buttonKey of ["addToList", "openPlayer"] as const) {
   test.describe(`the sheet opened by ${buttonKey}`, () => {
@@ -12,7 +12,7 @@ for (const buttonKey of ["addToList", "openPlayer"] as const) {
     });
 
     test("closes on a downward drag", async ({ app }) => {
-      await dragBy(app.getSheet().getByRole("heading"), { y: 180 });
+      await dragElement(app.getSheet().getByRole("heading"), { y: 180 });
 
       await expect(app.getSheet()).toBeHidden();
     });

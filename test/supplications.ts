@@ -2,8 +2,11 @@ import { catalog } from "@/src/data/catalog";
 import { createCatalogIndex } from "@/src/domain/catalogIndex";
 import { getWords } from "@/src/domain/words";
 
+/** The entry with 3 words. */
 export const SHORTEST_ID = 6;
+/** The entry with 67 words. */
 export const LONGEST_ID = 26;
+/** An entry with an audio explanation. */
 export const EXPLAINED_ID = 8;
 
 /** Returns the bundled entry with this ID. */

@@ -5,9 +5,10 @@ import { createSettingsStore } from "@/src/services/settingsStore";
 import { prepareDatabase } from "@/src/storage/migrations";
 import type { Database } from "@/src/types/dependencies";
 
-import { readSeed, STORAGE_KEYS } from "../previewState";
+import { readSeed } from "../previewState";
 import { writeSample } from "../sampleData";
 import { createSqlJsDatabase } from "../sqlJsDatabase";
+import { STORAGE_KEYS } from "../storageKeys";
 import { getPreviewNowMs } from "./previewClock";
 
 const SAVE_DELAY_MS = 2000;

@@ -2,7 +2,7 @@ import { catalog } from "@/src/data/catalog";
 import type { CatalogFilter } from "@/src/domain/catalogFilter";
 
 import type { AppDriver } from "../support/AppDriver";
-import { insertMemorized } from "../support/seeds";
+import { insertMemorizedProgress } from "../support/seeds";
 import type { Scene } from "./scene";
 
 async function openIndex(app: AppDriver, filter: CatalogFilter, query = ""): Promise<void> {
@@ -48,7 +48,7 @@ export const INDEX_SCENES: Scene[] = [
   {
     name: "index-all-memorized",
     seed: {
-      sql: insertMemorized(
+      sql: insertMemorizedProgress(
         catalog.map(({ id }) => id),
         1,
       ),

@@ -1,9 +1,9 @@
 import { getItemAt } from "@/src/domain/getItemAt";
+import { getSupplication, getSupplicationWords, SHORTEST_ID } from "@/test/supplications";
 
 import type { AppDriver } from "../support/AppDriver";
-import { getEntryWords, getSupplication, SHORTEST_ID } from "../support/catalog";
 import { fillGaps, getGapOptions } from "../support/questions";
-import { insertLessonProgress, insertMemorized } from "../support/seeds";
+import { insertLessonProgress, insertMemorizedProgress } from "../support/seeds";
 import type { Scene } from "./scene";
 
 const FIRST_PHRASE = getItemAt(getSupplication(1).phrases, 0);
@@ -21,7 +21,7 @@ async function openReciteStep(app: AppDriver, words = FIRST_PHRASE.words): Promi
 }
 
 async function finishShortestLesson(app: AppDriver): Promise<void> {
-  await openReciteStep(app, getEntryWords(SHORTEST_ID));
+  await openReciteStep(app, getSupplicationWords(SHORTEST_ID));
   await app.pressButton("reveal");
   await app.pressButton("continue");
 }
@@ -66,7 +66,7 @@ export const LESSON_SCENES: Scene[] = [
     name: "lesson-whole-text-revealed",
     seed: SHORTEST_SEED,
     async arrange(app) {
-      await openReciteStep(app, getEntryWords(SHORTEST_ID));
+      await openReciteStep(app, getSupplicationWords(SHORTEST_ID));
       await app.pressButton("reveal");
     },
     getTarget: (app) => app.getText("continueOrRedo"),
@@ -87,7 +87,7 @@ export const LESSON_SCENES: Scene[] = [
   },
   {
     name: "lesson-finished-already-memorized",
-    seed: { ...SHORTEST_SEED, sql: insertMemorized([SHORTEST_ID], 1) },
+    seed: { ...SHORTEST_SEED, sql: insertMemorizedProgress([SHORTEST_ID], 1) },
     arrange: finishShortestLesson,
     getTarget: (app) => app.getText("alreadyMemorized"),
   },

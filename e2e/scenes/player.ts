@@ -1,4 +1,5 @@
-import { EXPLAINED_ID, LONGEST_ID } from "../support/catalog";
+import { EXPLAINED_ID, LONGEST_ID } from "@/test/supplications";
+
 import { EXPLANATION_URL, selectExplanation, serveExplanation } from "../support/explanations";
 import { playToFourthWord } from "./reader";
 import type { Scene } from "./scene";

@@ -1,4 +1,5 @@
-import { getEntryWords, LONGEST_ID, SHORTEST_ID } from "../support/catalog";
+import { getSupplicationWords, LONGEST_ID, SHORTEST_ID } from "@/test/supplications";
+
 import {
   fillGaps,
   findGapAnswer,
@@ -8,15 +9,15 @@ import {
   pickWrongOption,
   startQuiz,
 } from "../support/questions";
-import { insertMemorized } from "../support/seeds";
+import { insertMemorizedProgress } from "../support/seeds";
 import type { Scene } from "./scene";
 
-const SINGLE_ENTRY_SEED = { sql: insertMemorized([1], 1) };
-const WORDS = getEntryWords(1);
+const SINGLE_ENTRY_SEED = { sql: insertMemorizedProgress([1], 1) };
+const WORDS = getSupplicationWords(1);
 
 function createTextSizeScenes(entryName: string, supplicationId: number, size: number): Scene[] {
   const seed = {
-    sql: insertMemorized([supplicationId], 1),
+    sql: insertMemorizedProgress([supplicationId], 1),
     settings: { ar_font_pt: size, content_font_pt: size },
   };
   return [

@@ -1,13 +1,13 @@
 import { getItemAt } from "@/src/domain/getItemAt";
-
-import type { AppDriver } from "../support/AppDriver";
 import {
   EXPLAINED_ID,
-  getEntryWords,
   getSupplication,
+  getSupplicationWords,
   LONGEST_ID,
   SHORTEST_ID,
-} from "../support/catalog";
+} from "@/test/supplications";
+
+import type { AppDriver } from "../support/AppDriver";
 import { openList } from "../support/lists";
 import type { Scene } from "./scene";
 
@@ -93,7 +93,7 @@ export const READER_SCENES: Scene[] = [
     isScreen: true,
     arrange: (app) =>
       app.page
-        .getByText(getItemAt(getEntryWords(1), 1).text_ar, { exact: true })
+        .getByText(getItemAt(getSupplicationWords(1), 1).text_ar, { exact: true })
         .first()
         .click(),
     getTarget: (app) => app.getButton("playPhrase"),

@@ -1,5 +1,5 @@
 import { gradeRecall, openReview } from "../support/questions";
-import { insertMemorized } from "../support/seeds";
+import { insertMemorizedProgress } from "../support/seeds";
 import type { Scene } from "./scene";
 
 const DUE_AT_END_OF_DAY = "UPDATE progress SET due_at = date('now') || 'T23:59:59+00:00';";
@@ -51,13 +51,13 @@ export const REVIEW_SCENES: Scene[] = [
   },
   {
     name: "review-nothing-due-today",
-    seed: { sql: insertMemorized([1], 3) },
+    seed: { sql: insertMemorizedProgress([1], 3) },
     arrange: (app) => openReview(app, 0),
     getTarget: (app) => app.getText("nothingDueToday"),
   },
   {
     name: "review-nothing-due-now",
-    seed: { sql: insertMemorized([1], 0) + DUE_AT_END_OF_DAY },
+    seed: { sql: insertMemorizedProgress([1], 0) + DUE_AT_END_OF_DAY },
     arrange: (app) => openReview(app, 0),
     getTarget: (app) => app.getText("nothingDueNow"),
   },

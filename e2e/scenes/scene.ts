@@ -20,7 +20,7 @@ export type Scene = Pick<AppState, "seed" | "controls"> & {
 type SceneOptions = Pick<AppState, "insets"> & { settings?: Partial<Settings> };
 
 /** Runs in the page. Seeds `Math.random`, and keeps messages and loading states from timing out. */
-function makeDeterministic(): void {
+function installDeterministicGlobals(): void {
   const LONG_TIMEOUT_MS = 3000;
   const MODULUS = 2 ** 31 - 1;
   let state = 123_456_789;
@@ -51,7 +51,7 @@ export async function showScene(
   const { page } = app;
   if (scene.expectedError) app.expectedErrors.push(scene.expectedError);
   await page.emulateMedia({ reducedMotion: "reduce" });
-  await page.addInitScript(makeDeterministic);
+  await page.addInitScript(installDeterministicGlobals);
   const seed = { ...scene.seed, settings: { ...scene.seed?.settings, ...settings } };
   await app.open({ seed, controls: scene.controls, insets });
   await scene.arrange?.(app);

@@ -4,9 +4,9 @@ import type { PreviewApi } from "@/dev/previewApi";
 import { type AppState, openApp } from "@/scripts/preview/openApp";
 import { type Translation, type TranslationKey, TRANSLATIONS } from "@/src/i18n/translation";
 import type { Language } from "@/src/types/models";
+import { getSupplication } from "@/test/supplications";
 
 import { AudioProbe } from "./AudioProbe";
-import { getSupplication } from "./catalog";
 
 type Role = Parameters<Page["getByRole"]>[0];
 type Values = Parameters<Translation["t"]>[1];

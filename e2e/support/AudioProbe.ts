@@ -88,7 +88,7 @@ export class AudioProbe {
   }
 
   /** Waits until exactly `supplicationIds` have started, in order, and nothing plays any more. */
-  async expectFinished(supplicationIds: number[]): Promise<void> {
+  async expectPlaybackFinished(supplicationIds: number[]): Promise<void> {
     await expect.poll(() => this.getPlayedIds()).toEqual(supplicationIds);
     await this.expectSilence();
     expect(await this.getPlayedIds()).toEqual(supplicationIds);

@@ -1,7 +1,8 @@
 import path from "node:path";
 
+import { EXPLAINED_ID, getSupplication, LONGEST_ID } from "@/test/supplications";
+
 import type { AppDriver } from "./AppDriver";
-import { EXPLAINED_ID, getSupplication, LONGEST_ID } from "./catalog";
 
 export const EXPLANATION_URL = String(getSupplication(EXPLAINED_ID).explanation_audio_url);
 

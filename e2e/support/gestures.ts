@@ -31,7 +31,7 @@ export async function startDrag(locator: Locator, { x = 0, y = 0 }: Offset): Pro
   await waitForFrame(page);
 }
 
-export async function dragBy(locator: Locator, offset: Offset): Promise<void> {
+export async function dragElement(locator: Locator, offset: Offset): Promise<void> {
   await startDrag(locator, offset);
   await locator.page().mouse.up();
 }

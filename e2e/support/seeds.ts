@@ -5,7 +5,7 @@ function formatIsoDate(dayOffset: number): string {
 }
 
 /** Memorizes `supplicationIds` at stage 1. A negative `dueInDays` makes them due. */
-export function insertMemorized(supplicationIds: number[], dueInDays: number): string {
+export function insertMemorizedProgress(supplicationIds: number[], dueInDays: number): string {
   const rows = supplicationIds.map(
     (id) => `(${id}, 1, ${formatIsoDate(dueInDays - 1)}, 1, ${formatIsoDate(dueInDays)}, 0)`,
   );

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { PreviewControls, PreviewSeed } from "@/dev/previewState";
+import { STORAGE_KEYS } from "@/dev/storageKeys";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -11,8 +12,8 @@ export type AppState = {
 };
 
 /**
- * Opens the app alone at the `baseURL` of the context of `page`. A reload keeps
- * the changes made since. Resolves on the load event, which precedes the first render.
+ * Opens the app alone at the `baseURL` of the context of `page`. `seed` and `controls` apply to
+ * the first load only. Resolves on the load event, which precedes the first render.
  */
 export async function openApp(
   page: Page,
@@ -24,7 +25,7 @@ export async function openApp(
         if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));
       }
     },
-    { "jawami.preview.seed": seed, "jawami.preview.controls": controls },
+    { [STORAGE_KEYS.seed]: seed, [STORAGE_KEYS.controls]: controls },
   );
   await page.goto(`/?frame=off&insets=${insets}`);
 }

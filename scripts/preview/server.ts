@@ -6,7 +6,7 @@ import path from "node:path";
 
 import sirv from "sirv";
 
-export type PreviewServer = { url: string; close: () => void };
+type PreviewServer = { url: string; close: () => void };
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 
