@@ -8,9 +8,7 @@ import type { Word } from "@/src/types/catalog";
 
 import { advanceClockBy, runInAct } from "./clock";
 import type { Device } from "./device";
-import { getButton, getGapAnswer, getPager } from "./queries";
-
-type Name = string | RegExp;
+import { getButton, getGapAnswer, getPager, type Name } from "./queries";
 
 /** Longer than the interval in which a footer ignores the second tap of a double tap. */
 const TAP_INTERVAL_MS = 400;
@@ -25,18 +23,18 @@ export async function pressImmediately(element: ReactTestInstance) {
   await runInAct(() => {});
 }
 
-export async function press(element: ReactTestInstance) {
+export async function pressElement(element: ReactTestInstance) {
   await advanceClockBy(TAP_INTERVAL_MS);
   await pressImmediately(element);
 }
 
 /** Presses each button in turn. */
 export async function pressButtons(...names: Name[]) {
-  for (const name of names) await press(getButton(name));
+  for (const name of names) await pressElement(getButton(name));
 }
 
 export async function pressRole(role: "checkbox" | "radio" | "switch" | "tab", name: Name) {
-  await press(screen.getByRole(role, { name }));
+  await pressElement(screen.getByRole(role, { name }));
 }
 
 export async function openTab(name: string) {

@@ -30,6 +30,14 @@ export async function openPreparedDatabase(fileBytes?: Uint8Array): Promise<Data
   return database;
 }
 
+export function readTableNames(database: Database): string[] {
+  return database
+    .getAllSync<{ name: string }>(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name",
+    )
+    .map((row) => row.name);
+}
+
 /**
  * Makes the matching writes throw "Simulated write failure" until the returned function is called.
  * `RAISE(FAIL)` keeps the rows that the statement already changed, so only a transaction undoes them.

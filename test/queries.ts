@@ -7,7 +7,7 @@ import type { Word } from "@/src/types/catalog";
 
 import { FakeNativePager } from "./fakes/FakeNativePager";
 
-type Name = string | RegExp;
+export type Name = string | RegExp;
 
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 const collapseWhitespace = getDefaultNormalizer();

@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import { TRANSLATIONS } from "@/src/i18n/translation";
+import { AMIRI_LINE_HEIGHT_RATIO, LINE_HEIGHT_RATIOS } from "@/src/theme/typography";
 import { openTab, pressButtons } from "@/test/actions";
 import { runInAct } from "@/test/clock";
 import { getText, queryButton } from "@/test/queries";
@@ -79,4 +81,18 @@ test("text follows the system's font scale", async () => {
 
   expect(getText(getSupplication(1).text_ar)).toHaveStyle({ fontSize: 35 });
   expect(getText(getSupplication(1).translation_fr)).toHaveStyle({ fontSize: 20 });
+});
+
+test.each([
+  ["text_ar", AMIRI_LINE_HEIGHT_RATIO],
+  ["translation_fr", LINE_HEIGHT_RATIOS.fr],
+])("%s keeps its line-height ratio at a font scale of 2", async (textKey, expectedRatio) => {
+  await renderApp({ fontScale: 2 });
+
+  const text = getText(getSupplication(1)[textKey]);
+
+  const { fontSize, lineHeight } = StyleSheet.flatten(text.props.style);
+  expect(lineHeight / fontSize).toBeCloseTo(expectedRatio, 1);
+  // Android's own scaling would enlarge lineHeight less than fontSize.
+  expect(text).toHaveProp("allowFontScaling", false);
 });

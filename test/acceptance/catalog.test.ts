@@ -28,6 +28,11 @@ test("a row shows the number, title, status and Arabic text", async () => {
     `4. ${getTitle(4)}, Nouvelle`,
   ]);
   expect(getText(getSupplication(2).text_ar)).toBeOnTheScreen();
+});
+
+test("shows the memorized count", async () => {
+  await openIndex({ catalog: SHORT_CATALOG, progress: PROGRESS });
+
   expect(getText("2 mémorisées sur 4")).toBeOnTheScreen();
 });
 
@@ -70,15 +75,18 @@ describe("filters", () => {
     ["memorized", []],
     ["due", []],
     ["new", SHORT_CATALOG.map(({ id }) => buildDueProgress(id))],
-  ])("an empty %s filter has its own state and a way back", async (filter, progress) => {
-    await openIndex({ catalog: SHORT_CATALOG, progress });
+  ])(
+    "an empty %s filter has its own state, whose button clears the filter",
+    async (filter, progress) => {
+      await openIndex({ catalog: SHORT_CATALOG, progress });
 
-    await pressRole("radio", t(`filter_${filter}`));
-    expect(getHeading(t(`emptyFilterTitle_${filter}`))).toBeOnTheScreen();
+      await pressRole("radio", t(`filter_${filter}`));
+      expect(getHeading(t(`emptyFilterTitle_${filter}`))).toBeOnTheScreen();
 
-    await pressButtons(t("showAll"));
-    expect(getRowNumbers()).toEqual([1, 2, 3, 4]);
-  });
+      await pressButtons(t("showAll"));
+      expect(getRowNumbers()).toEqual([1, 2, 3, 4]);
+    },
+  );
 });
 
 describe("search", () => {
@@ -96,7 +104,7 @@ describe("search", () => {
     expect(getRowNumbers()).toEqual([expectedNumber]);
   });
 
-  test("treats symbols as plain text and offers a way back", async () => {
+  test("without results, offers to show all entries", async () => {
     await openIndex({ catalog: SHORT_CATALOG });
 
     await enterText("Rechercher", "zz.*%[");

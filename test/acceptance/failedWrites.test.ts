@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { readLists } from "@/src/storage/lists";
 import { readAllProgress } from "@/src/storage/progress";
+import { readLatestQuizSessions } from "@/src/storage/quizSessions";
 import { dropRow, enterText, openTab, pressButtons, pressRole } from "@/test/actions";
 import { failWrites } from "@/test/database";
 import {
@@ -67,17 +68,32 @@ test("a failed grade stays on the item, which can be graded again", async () => 
   expect(readAllProgress(database)).toMatchObject([{ stage: 2 }]);
 });
 
-test("a failed quiz session also undoes the last grade", async () => {
+describe.each(["progress", "quiz_session"])("a quiz's last grade that fails in %s", (table) => {
   const progress = [buildDueProgress(2)];
-  const { database } = await renderApp({ progress });
-  await openTab("Quiz");
-  failWrites(database, { table: "quiz_session" });
+  let database;
+  let restoreWrites;
 
-  await pressButtons("Commencer", "Afficher", "Je savais");
+  beforeEach(async () => {
+    ({ database } = await renderApp({ progress }));
+    await openTab("Quiz");
+    restoreWrites = failWrites(database, { table });
+    await pressButtons("Commencer", "Afficher", "Je savais");
+  });
 
-  expectWriteFailureMessage();
-  expect(getButton("Je savais")).toBeOnTheScreen();
-  expect(readAllProgress(database)).toEqual(progress);
+  test("stores neither the grade nor the session", () => {
+    expectWriteFailureMessage();
+    expect(readAllProgress(database)).toEqual(progress);
+    expect(readLatestQuizSessions(database, 5)).toEqual([]);
+  });
+
+  test("stores both, once, on retry", async () => {
+    restoreWrites();
+
+    await pressButtons("Je savais");
+
+    expect(readAllProgress(database)).toMatchObject([{ stage: 2 }]);
+    expect(readLatestQuizSessions(database, 5)).toMatchObject([{ score: 1, total: 1 }]);
+  });
 });
 
 test("a failed list creation keeps the typed name", async () => {

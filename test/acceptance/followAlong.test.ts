@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { getPunctuatedText } from "@/src/domain/words";
-import { dragSeekBar, playFor, press, pressButtons, pressRole } from "@/test/actions";
+import { dragSeekBar, playFor, pressElement, pressButtons, pressRole } from "@/test/actions";
 import { getHeading, getHighlightedWords, getText, queryText, t } from "@/test/queries";
 import { launchApp, renderApp } from "@/test/renderApp";
 import { getSupplication, getSupplicationWords } from "@/test/supplications";
@@ -98,7 +98,7 @@ describe("the phrase view", () => {
   test("plays from the phrase whose translation is tapped to the end", async () => {
     const device = await renderApp({ settings: { show_phrases: true } });
 
-    await press(getText(phrases[1].translation_fr));
+    await pressElement(getText(phrases[1].translation_fr));
 
     expect(await collectHighlights(device)).toEqual(
       [...phrases[1].words, ...phrases[2].words].map(getPunctuatedText),
@@ -112,7 +112,7 @@ describe("the word sheet", () => {
   test("shows the word's transcription, gloss and glossary note", async () => {
     await renderApp();
 
-    await press(getText(glossaryWord.text_ar));
+    await pressElement(getText(glossaryWord.text_ar));
 
     expect(getHeading(glossaryWord.text_ar)).toBeOnTheScreen();
     expect(getText(glossaryWord.transliteration)).toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe("the word sheet", () => {
   test("plays the word's phrase and stops before the next, despite repeat and auto-next", async () => {
     const device = await renderApp({ settings: { repeat: "all", auto_next: true } });
     const { start_ms, end_ms } = phrases[1].timing;
-    await press(getText(phrases[1].words[1].text_ar));
+    await pressElement(getText(phrases[1].words[1].text_ar));
 
     await pressButtons(t("playPhrase"));
     await playFor(device, end_ms - start_ms - 100);
@@ -135,7 +135,7 @@ describe("the word sheet", () => {
 
   test("stops its phrase when it closes", async () => {
     const { player } = await renderApp();
-    await press(getText(glossaryWord.text_ar));
+    await pressElement(getText(glossaryWord.text_ar));
     await pressButtons(t("playPhrase"));
 
     await pressButtons("Fermer");

@@ -95,6 +95,19 @@ test("a lesson leaves an existing schedule unchanged", async () => {
   expect(readAllProgress(database)).toEqual(progress);
 });
 
+test("Undo of a grade keeps the resume index of a lesson opened after it", async () => {
+  const progress = buildDueProgress(LONGEST_ID, { stage: 3 });
+  const { database } = await renderApp({ progress: [progress] });
+  await pressButtons("1 à réviser", "Afficher", "J’ai oublié", /^Apprendre, /);
+  await advanceToReciteStep(phrases[0]);
+  await finishReciteStep();
+  await pressButtons("Fermer");
+
+  await pressButtons(t("undoGrade"));
+
+  expect(readAllProgress(database)).toEqual([{ ...progress, lesson_phrase_index: 1 }]);
+});
+
 describe("the recite step", () => {
   beforeEach(async () => {
     await openLesson(LONGEST_ID);

@@ -30,20 +30,36 @@ test.each(["أذكار الصباح", "🌙 Soir 👨‍👩‍👧", `L'aube "1
   },
 );
 
-test("shows a name with a placeholder as typed in the Reader and the confirmation", async () => {
-  await renderApp({ lists: [buildList({ name: "%{total}", supplicationIds: [2] })] });
-  await openTab("Listes");
+describe("a name with a placeholder", () => {
+  beforeEach(async () => {
+    await renderApp({ lists: [buildList({ name: "%{total}", supplicationIds: [2] })] });
+    await openTab("Listes");
+    await pressButtons("%{total}, 1 invocation");
+  });
 
-  await pressButtons("%{total}, 1 invocation", t("readList"));
-  expect(getText("%{total}")).toBeOnTheScreen();
+  test("appears as typed in the Reader", async () => {
+    await pressButtons(t("readList"));
 
-  await openTab("Listes");
-  await pressButtons("Supprimer la liste");
-  expect(getText(/^%\{total\} · 1 invocation/)).toBeOnTheScreen();
+    expect(getText("%{total}")).toBeOnTheScreen();
+  });
+
+  test("appears as typed in the delete confirmation", async () => {
+    await pressButtons("Supprimer la liste");
+
+    expect(getText(/^%\{total\} · 1 invocation/)).toBeOnTheScreen();
+  });
 });
 
-test("trims the name and allows a duplicate", async () => {
-  const { database } = await typeNewListName("  Morning ", [buildList()]);
+test("trims the name", async () => {
+  const { database } = await typeNewListName("  Soir ");
+
+  await pressButtons("Créer");
+
+  expect(getStoredNames(database)).toEqual(["Soir"]);
+});
+
+test("allows a duplicate name", async () => {
+  const { database } = await typeNewListName("Morning", [buildList()]);
 
   await pressButtons("Créer");
 

@@ -33,7 +33,7 @@ describe("Read", () => {
     expect(getText("2 sur 2")).toBeOnTheScreen();
   });
 
-  test("offers a way back to the same page in all supplications", async () => {
+  test("can return to the same page in the whole catalog", async () => {
     await startList("readList", [5, 2]);
 
     await pressButtons(new RegExp(t("leaveList")));

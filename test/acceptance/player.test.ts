@@ -98,7 +98,7 @@ test("Previous plays the entry before the current one", async () => {
   expect(player).toMatchObject({ source: 2, playing: true });
 });
 
-test("ten quick taps on Next land ten entries later with one track playing", async () => {
+test("ten quick taps on Next advance ten entries with one track playing", async () => {
   const device = await startInPlayer(1);
 
   for (let tapCount = 0; tapCount < 10; tapCount += 1) {

@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { playFor, press, pressButtons, pressRole } from "@/test/actions";
+import { playFor, pressElement, pressButtons, pressRole } from "@/test/actions";
 import { createDevice } from "@/test/device";
 import { getAnnouncements, getPageTitle, getText, queryText, t } from "@/test/queries";
 import { launchApp, renderApp } from "@/test/renderApp";
@@ -99,7 +99,9 @@ test("pauses the recitation from the page", async () => {
   const { player } = await renderApp();
   await pressButtons("Écouter");
 
-  await press(within(screen.getByTestId("reader-pager")).getByRole("button", { name: "Pause" }));
+  await pressElement(
+    within(screen.getByTestId("reader-pager")).getByRole("button", { name: "Pause" }),
+  );
 
   expect(player.playing).toBe(false);
 });

@@ -26,14 +26,21 @@ function expectColorScheme(colorScheme) {
 }
 
 describe("the theme", () => {
-  test("applies at once, also to the system's views, and survives a restart", async () => {
-    const device = await openSettings();
+  test("applies at once, also to the system's views", async () => {
+    const { appearance } = await openSettings();
 
     await pressRole("radio", "Sombre");
+
     expectColorScheme("dark");
-    expect(device.appearance.override).toBe("dark");
+    expect(appearance.override).toBe("dark");
+  });
+
+  test("persists across a restart", async () => {
+    const device = await openSettings();
+    await pressRole("radio", "Sombre");
 
     await launchApp(device);
+
     expectColorScheme("dark");
   });
 

@@ -6,17 +6,12 @@ import { catalog } from "@/src/data/catalog";
 import { TRANSLATIONS } from "@/src/i18n/translation";
 import { readLists } from "@/src/storage/lists";
 import { openTab, playFor, pressButtons } from "@/test/actions";
+import { readTableNames } from "@/test/database";
 import { createDevice } from "@/test/device";
 import { getAnnouncements, getButton, getHeading, getPageTitle, t } from "@/test/queries";
 import { buildList, buildProgress } from "@/test/records";
 import { launchApp, renderApp } from "@/test/renderApp";
 import { getSupplication, getTitle } from "@/test/supplications";
-
-function getTableNames(database) {
-  return database
-    .getAllSync("SELECT name FROM sqlite_schema WHERE type = 'table'")
-    .map((row) => row.name);
-}
 
 describe("when the database cannot be opened", () => {
   async function launchWithOpenFailure(options) {
@@ -55,7 +50,7 @@ describe("when the migration fails at its last table", () => {
 
   test("shows the error and rolls the migration back", () => {
     expect(getHeading(t("databaseFailedTitle"))).toBeOnTheScreen();
-    expect(getTableNames(device.database)).toEqual(["settings"]);
+    expect(readTableNames(device.database)).toEqual(["settings"]);
   });
 
   test("Retry migrates once the cause is gone", async () => {

@@ -1,7 +1,8 @@
+import { getWords } from "@/src/domain/words";
+
 import { catalog } from "../catalog";
 import { recitationAssets } from "../recitationAssets";
 
-const getWords = ({ phrases }) => phrases.flatMap(({ words }) => words);
 const listStrings = (value) =>
   typeof value === "string" ? [value] : Object.values(value ?? {}).flatMap(listStrings);
 
@@ -53,7 +54,7 @@ test.each([
     "text_ar is the words with their punctuation",
     (entry) =>
       entry.text_ar ===
-      getWords(entry)
+      getWords(entry.phrases)
         .map((word) => word.text_ar + word.punctuation)
         .join(" "),
   ],
@@ -65,7 +66,7 @@ test.each([
   [
     "every word is vowelled Arabic with a gloss and a Latin transcription",
     (entry) =>
-      getWords(entry).every(
+      getWords(entry.phrases).every(
         ({ text_ar, gloss_fr, transliteration }) =>
           /^[\u0621-\u0652\u0670]+$/.test(text_ar) &&
           /[\u064B-\u0652]/.test(text_ar) &&
@@ -91,7 +92,7 @@ test.each([
   [
     "words have timings exactly when the voice is synthetic",
     (entry) =>
-      getWords(entry).every(({ timing }) => (timing === null) === (entry.reciter !== null)),
+      getWords(entry.phrases).every(({ timing }) => (timing === null) === (entry.reciter !== null)),
   ],
   [
     "word timings cover their phrase without a gap",
@@ -109,7 +110,7 @@ test.each([
   [
     "glossary_index points to a term that contains the word",
     (entry) =>
-      getWords(entry).every(
+      getWords(entry.phrases).every(
         ({ text_ar, glossary_index }) =>
           glossary_index === null ||
           entry.glossary[glossary_index].term_ar.split(" ").includes(text_ar),
@@ -119,7 +120,7 @@ test.each([
     "every glossary term is reachable from a word",
     (entry) =>
       entry.glossary.every((_, index) =>
-        getWords(entry).some((word) => word.glossary_index === index),
+        getWords(entry.phrases).some((word) => word.glossary_index === index),
       ),
   ],
   [

@@ -2,21 +2,22 @@ import * as fc from "fast-check";
 
 import { catalog } from "@/src/data/catalog";
 import { createGaps, createWordPool } from "@/src/domain/gapQuestion";
+import { getWords } from "@/src/domain/words";
 import { createSeededRandom } from "@/test/seededRandom";
 
-const listWords = ({ phrases }) => phrases.flatMap((phrase) => phrase.words);
 const buildWords = (text) => text.split(" ").map((text_ar) => ({ text_ar }));
 const getLetters = (text) => text.normalize("NFD").replace(/\p{M}/gu, "");
 
 const catalogPool = createWordPool(catalog);
-const catalogWords = catalog.flatMap(listWords);
+const wordsByEntry = catalog.map(({ phrases }) => getWords(phrases));
+const catalogWords = wordsByEntry.flat();
 const catalogTexts = new Set(catalogWords.map((word) => word.text_ar));
 
 /** Runs `assertGaps(gaps, words)` on every catalog entry, with 20 reproducible seeds. */
 function assertForEveryEntry(assertGaps) {
   const property = fc.property(fc.nat(), (seed) => {
     const random = createSeededRandom(seed);
-    for (const words of catalog.map(listWords)) {
+    for (const words of wordsByEntry) {
       assertGaps(createGaps(words, catalogPool, random), words);
     }
   });

@@ -1,6 +1,7 @@
 import { createReminderService } from "@/src/services/reminder";
 import { createSettingsStore } from "@/src/services/settingsStore";
 import { failWrites, openPreparedDatabase } from "@/test/database";
+import { FakeAppState } from "@/test/fakes/FakeAppState";
 import { FakeNotifications } from "@/test/fakes/FakeNotifications";
 
 const CONTENT_BY_LANGUAGE = {
@@ -19,25 +20,19 @@ async function startService({ reminder = false, notifications = new FakeNotifica
     onWriteError: () => {},
   });
   settingsStore.updateSettings({ reminder });
-  const appStateListeners = new Set();
+  const appState = new FakeAppState();
   const onError = jest.fn();
   const service = createReminderService({
     notifications,
     settingsStore,
-    appState: {
-      currentState: "active",
-      addEventListener: (_type, listener) => {
-        appStateListeners.add(listener);
-        return { remove: () => appStateListeners.delete(listener) };
-      },
-    },
+    appState,
     getContent: () => CONTENT_BY_LANGUAGE[settingsStore.getState().ui_lang],
     onError,
   });
   await flushPromises();
 
   async function enterForeground() {
-    appStateListeners.forEach((listener) => listener("active"));
+    appState.setState("active");
     await flushPromises();
   }
   const getOutcome = () => ({

@@ -1,12 +1,11 @@
 import { createSqlJsDatabase } from "@/dev/sqlJsDatabase";
 import { NewerSchemaError, prepareDatabase } from "@/src/storage/migrations";
-import { openPreparedDatabase, openSqlJsConnection, openTestDatabase } from "@/test/database";
-
-function readTableNames(database) {
-  return database
-    .getAllSync("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name")
-    .map((row) => row.name);
-}
+import {
+  openPreparedDatabase,
+  openSqlJsConnection,
+  openTestDatabase,
+  readTableNames,
+} from "@/test/database";
 
 /** The migration creates `settings` last, so a view of that name makes it fail partway. */
 async function openConflictingDatabase() {

@@ -130,11 +130,11 @@ test("nothing plays after a pause that races with a player event", async () => {
     async (initialSettings, steps, passiveSteps) => {
       const context = setUpPlayback(initialSettings);
       const playingFlags = [];
-      const recordPlaying = () =>
+      const recordPlayingFlag = () =>
         playingFlags.push(context.player.playing || context.getState().isPlaying);
 
-      await runSteps(context, [...steps, ...passiveSteps], recordPlaying);
-      recordPlaying();
+      await runSteps(context, [...steps, ...passiveSteps], recordPlayingFlag);
+      recordPlayingFlag();
 
       expect(playingFlags.slice(steps.length - 1)).not.toContain(true);
     },

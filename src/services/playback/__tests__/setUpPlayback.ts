@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { FakeAppState } from "@/test/fakes/FakeAppState";
 import { FakeExplanationSource } from "@/test/fakes/FakeExplanationSource";
 import { FakePlayer } from "@/test/fakes/FakePlayer";
 
@@ -49,7 +50,7 @@ export function setUpPlayback(settings = {}, overrides = {}) {
       return true;
     }),
   };
-  const appStateListeners = new Set();
+  const appState = new FakeAppState();
   const onPlaybackError = jest.fn();
   const controller = createPlaybackController({
     catalog,
@@ -59,12 +60,7 @@ export function setUpPlayback(settings = {}, overrides = {}) {
     player,
     setAudioMode: async () => {},
     explanationSource,
-    appState: {
-      addEventListener(_eventName, listener) {
-        appStateListeners.add(listener);
-        return { remove: () => appStateListeners.delete(listener) };
-      },
-    },
+    appState,
     getNowMs: () => Date.now(),
     settingsStore,
     getLockScreenMetadata: ({ id }, trackKind) => ({ title: `${trackKind} ${id}` }),
@@ -79,7 +75,7 @@ export function setUpPlayback(settings = {}, overrides = {}) {
     settingsStore,
     onPlaybackError,
     getState: controller.store.getState,
-    setAppState: (status) => appStateListeners.forEach((listener) => listener(status)),
+    setAppState: (status) => appState.setState(status),
   };
 }
 
