@@ -30,4 +30,6 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   // With a cold cache, the first test of a file also transforms the modules that load lazily.
   testTimeout: 300_000,
+  // A worker's heap grows with each file, and freeing over 1 GB exceeds Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: "512MB",
 };
