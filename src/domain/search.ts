@@ -28,8 +28,8 @@ const CONNECTING_VOWEL = /^[iu](?=[^aiu]{2})/;
 const WORD_ENDING = /^(.{4,}?)(?:(?<=a)t(?:[aiu]n?)?|[aiu]n?|h)$/;
 /** The last vowel of "anta", which a pause drops. So short a stem must end a word to match. */
 const SHORT_WORD_ENDING = /^(.{3})[aiu]$/;
-/** Words that name any supplication, as in "doua du voyage", and that few texts contain. */
-const GENERIC_TERM = /^(?:(?:ال)?(?:دعاء|ادعيه)|invocations?|d[ou]{1,2}'?aa?s?|du|de|pour)$/;
+/** Folded words that name any supplication, as in "doua du voyage", and that few texts contain. */
+const GENERIC_TERM = /^(?:(?:ال)?(?:دعا|ادعيه)|invocations?|d[ou]{1,2}'?aa?s?|du|de|pour)$/;
 const ARABIC_ARTICLE = /^ال(?=.{3})/;
 // Shorter terms would match unrelated text across word boundaries.
 const MIN_LOOSE_ARABIC_LENGTH = 3;

@@ -27,13 +27,17 @@ export function useProgressActions(): ProgressActions {
   const storeProgress = (progress: Progress): boolean =>
     writeAndRefresh(services, [PROGRESS_QUERY], (database) => saveProgress(database, progress));
 
-  const restoreSchedule = (previousProgress: Progress): boolean => {
-    const { lesson_phrase_index } = findProgress(
-      readAllProgress(services.database),
-      previousProgress.supplication_id,
-    );
-    return storeProgress({ ...previousProgress, lesson_phrase_index });
-  };
+  const restoreSchedule = (previousProgress: Progress): boolean =>
+    writeAndRefresh(services, [PROGRESS_QUERY], (database) => {
+      const currentProgress = findProgress(
+        readAllProgress(database),
+        previousProgress.supplication_id,
+      );
+      saveProgress(database, {
+        ...previousProgress,
+        lesson_phrase_index: currentProgress.lesson_phrase_index,
+      });
+    });
 
   return {
     storeProgress,

@@ -34,6 +34,10 @@ export function useStoredQuery<Data, Value>(
   return useQuery({ ...options, select }).data;
 }
 
+export function refreshQuery(services: AppServices, query: StoredQuery<unknown>): void {
+  services.queryClient.setQueryData([query.key], query.read(services));
+}
+
 /**
  * Runs `write`, then rereads `queries`. If the write fails, shows a message, leaves the stored
  * state on screen and returns false.
@@ -49,6 +53,6 @@ export function writeAndRefresh(
     services.messageStore.showMessage("writeFailed");
     return false;
   }
-  for (const query of queries) services.queryClient.setQueryData([query.key], query.read(services));
+  for (const query of queries) refreshQuery(services, query);
   return true;
 }

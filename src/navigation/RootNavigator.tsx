@@ -21,8 +21,9 @@ import { QuizRunScreen } from "@/src/components/quiz/QuizRunScreen";
 import { WordSheet } from "@/src/components/reader/WordSheet";
 import { ReviewScreen } from "@/src/components/review/ReviewScreen";
 import { ResetProgressSheet } from "@/src/components/settings/ResetProgressSheet";
-import { useProgressRefetch } from "@/src/hooks/useProgress";
+import { PROGRESS_QUERY, useProgressRefetch } from "@/src/hooks/useProgress";
 import { useServices } from "@/src/hooks/useServices";
+import { refreshQuery } from "@/src/hooks/useStoredQuery";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { MOTION_MS } from "@/src/theme/layout";
@@ -39,7 +40,7 @@ const SHEET_OPTIONS = {
 } as const;
 
 export function RootNavigator(): ReactElement {
-  const { reminder } = useServices();
+  const services = useServices();
   const { t, direction } = useTranslation();
   const { background, surface, text, border, primary } = useColors();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
@@ -48,12 +49,14 @@ export function RootNavigator(): ReactElement {
 
   useEffect(() => {
     if (!isNavigationReady) return;
-    return reminder.subscribeToTaps(() => {
+    return services.reminder.subscribeToTaps(() => {
+      // The tap can arrive before the foreground event that rereads what is due.
+      refreshQuery(services, PROGRESS_QUERY);
       // A new Review replaces whatever covers the tabs, including the results of an earlier one.
       navigationRef.dispatch(StackActions.popTo("Tabs"));
       navigationRef.navigate("Review");
     });
-  }, [isNavigationReady, navigationRef, reminder]);
+  }, [isNavigationReady, navigationRef, services]);
 
   return (
     <NavigationContainer

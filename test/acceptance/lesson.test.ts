@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { getPunctuatedText, getWords } from "@/src/domain/words";
+import { ar } from "@/src/i18n/ar";
 import { readAllProgress } from "@/src/storage/progress";
 import { fillGaps, pressButtons, returnAfterDays } from "@/test/actions";
 import { getButton, getHeading, getLabels, getText, queryText, t } from "@/test/queries";
@@ -152,3 +153,17 @@ describe("a lesson interrupted by a restart", () => {
     expectListenStep(1);
   });
 });
+
+test.each([false, true])(
+  "in Arabic, a lesson follows show_translation set to %s",
+  async (show_translation) => {
+    await renderApp({
+      deviceLanguageCode: "ar",
+      settings: { last_page: LONGEST_ID, show_translation },
+    });
+
+    await pressButtons(ar.learn);
+
+    expect(queryText(phrases[0].translation_fr) !== null).toBe(show_translation);
+  },
+);

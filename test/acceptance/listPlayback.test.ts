@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { readLatestQuizSessions } from "@/src/storage/quizSessions";
 import { readSettings } from "@/src/storage/settings";
 import {
@@ -9,7 +11,7 @@ import {
   pressButtons,
   swipePage,
 } from "@/test/actions";
-import { getPageTitle, getText, t } from "@/test/queries";
+import { getMiniPlayer, getPageTitle, getText, t } from "@/test/queries";
 import { buildList, buildQuizSession } from "@/test/records";
 import { launchApp, renderApp } from "@/test/renderApp";
 import { getTitle } from "@/test/supplications";
@@ -111,4 +113,26 @@ describe("while a list plays", () => {
     expect(getText("5 sur 50")).toBeOnTheScreen();
     expect(readLatestQuizSessions(database, 5)).toMatchObject([{ list_id: null, score: 2 }]);
   });
+});
+
+test('Play turns repeat "one" off, so that the list advances', async () => {
+  const { database } = await startList("playList", [2, 5], { settings: { repeat: "one" } });
+
+  expect(readSettings(database).repeat).toBe("off");
+});
+
+test("Play marks the row that is playing", async () => {
+  await startList("playList", [2, 5]);
+
+  expect(screen.getByLabelText(getTitle(2))).toHaveTextContent(t("nowPlaying"), { exact: false });
+});
+
+test("the mini player shows no list position for a track outside the list", async () => {
+  await renderApp({ lists: [buildList({ supplicationIds: [2, 5] })] });
+  await pressButtons("Écouter");
+  await openList("Morning");
+
+  await pressButtons(t("readList"));
+
+  expect(getMiniPlayer()).not.toHaveTextContent(/Morning/);
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
 import { readAllProgress } from "@/src/storage/progress";
-import { pressButtons, pressRole, returnAfterDays } from "@/test/actions";
+import { pressButtons, pressImmediately, pressRole, returnAfterDays } from "@/test/actions";
 import { advanceClockBy, START_TIME } from "@/test/clock";
 import { getAnnouncements, getButton, queryButton, t } from "@/test/queries";
 import { buildDueProgress, buildScheduledProgress } from "@/test/records";
@@ -97,4 +97,13 @@ test("the due count updates as each item falls due while the app is open", async
 
   await advanceClockBy(60_000);
   expect(getButton("2 à réviser")).toBeOnTheScreen();
+});
+
+test("a double tap on a memorized item does not mark it again", async () => {
+  const { database } = await renderApp({ progress: [buildDueProgress(1)] });
+
+  await pressRole("checkbox", "Mémorisée");
+  await pressImmediately(screen.getByRole("checkbox", { name: "Mémorisée" }));
+
+  expect(readAllProgress(database)).toMatchObject([{ memorized: false }]);
 });

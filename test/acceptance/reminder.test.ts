@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { TRANSLATIONS } from "@/src/i18n/translation";
-import { openTab, pressButtons, pressRole, returnAfterDays } from "@/test/actions";
-import { runInAct } from "@/test/clock";
+import { openTab, pressButtons, pressRole, returnAfterDays, setAppState } from "@/test/actions";
+import { runInAct, START_TIME } from "@/test/clock";
 import { createDevice } from "@/test/device";
 import { getHeading, getPageTitle, getText, queryText, t } from "@/test/queries";
-import { buildDueProgress } from "@/test/records";
+import { buildDueProgress, buildScheduledProgress } from "@/test/records";
 import { launchApp, renderApp, terminateApp } from "@/test/renderApp";
 import { getTitle } from "@/test/supplications";
 
@@ -145,4 +145,17 @@ describe("a tap on the notification", () => {
 
     expectReviewOfDueItem();
   });
+});
+
+test("a tap that precedes the foreground event reviews what fell due overnight", async () => {
+  const progress = [buildDueProgress(2), buildScheduledProgress(3, START_TIME.add(5, "hour"))];
+  const device = await renderApp({ progress });
+  await openTab("Réglages");
+  await toggleReminder();
+  await setAppState(device, "background");
+  jest.setSystemTime(START_TIME.add(23, "hour").toDate());
+
+  await runInAct(() => device.notifications.tapNotification());
+
+  expect(getText("1 sur 2")).toBeOnTheScreen();
 });

@@ -167,3 +167,20 @@ test("returns each entry at most once for any input", () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+describe("a query that matches no title or text", () => {
+  test.each(["دعاء السفر", "أدعية السفر", "invocation du voyage", "doua voyage"])(
+    "%s is repeated without its generic terms",
+    (query) => {
+      expect(searchIds(query)).toEqual([45]);
+    },
+  );
+
+  test.each([
+    ["sommeil", 40],
+    ["المرض", 47],
+    ["1468", 2],
+  ])("%s is looked up in the explanations and book numbers", (query, expectedId) => {
+    expect(searchIds(query)).toContain(expectedId);
+  });
+});

@@ -90,15 +90,14 @@ export function createPlaybackController(options: Options): PlaybackController {
     store.setState({ playbackMode: "queue" });
   }
 
-  function loadQueueTrack(id: number, trackKind: TrackKind, loadOptions: LoadOptions): void {
+  function loadQueueRecitation(id: number, loadOptions: LoadOptions): void {
     const supplication = getSupplication(id);
     leaveExcerpt();
-    if (trackKind === "recitation") trackPlayer.loadRecitation(supplication, loadOptions);
-    else trackPlayer.loadExplanation(supplication, loadOptions);
+    trackPlayer.loadRecitation(supplication, loadOptions);
   }
 
   function moveToEntry(id: number, shouldPlay: boolean): void {
-    loadQueueTrack(id, "recitation", { shouldPlay });
+    loadQueueRecitation(id, { shouldPlay });
     navigator.showPage(id);
   }
 
@@ -130,24 +129,24 @@ export function createPlaybackController(options: Options): PlaybackController {
 
   function togglePlayback(): void {
     const { track, isPlaying, visibleId } = store.getState();
-    if (!track) loadQueueTrack(visibleId, "recitation", { shouldPlay: true });
+    if (!track) loadQueueRecitation(visibleId, { shouldPlay: true });
     else if (isPlaying) trackPlayer.pause();
     else trackPlayer.play();
   }
 
   function toggleRecitation(id: number): void {
     if (isQueueTrack(id, "recitation")) togglePlayback();
-    else loadQueueTrack(id, "recitation", { shouldPlay: true });
+    else loadQueueRecitation(id, { shouldPlay: true });
   }
 
   function playRecitationFrom(id: number, phraseIndex: number): void {
     const { startMs } = getPhraseRange(getSupplication(id), phraseIndex);
-    loadQueueTrack(id, "recitation", { shouldPlay: true, positionMs: startMs });
+    loadQueueRecitation(id, { shouldPlay: true, positionMs: startMs });
   }
 
   function seekTo(positionMs: number): Promise<void> {
     const { track, visibleId } = store.getState();
-    if (!track) loadQueueTrack(visibleId, "recitation", { shouldPlay: false });
+    if (!track) loadQueueRecitation(visibleId, { shouldPlay: false });
     return trackPlayer.seekTo(positionMs);
   }
 
@@ -156,8 +155,14 @@ export function createPlaybackController(options: Options): PlaybackController {
   }
 
   function selectTrack(id: number, trackKind: TrackKind): void {
-    if (!isQueueTrack(id, trackKind)) loadQueueTrack(id, trackKind, { shouldPlay: true });
-    else if (trackKind === "recitation") trackPlayer.dismissExplanation();
+    if (isQueueTrack(id, trackKind)) {
+      if (trackKind === "recitation") trackPlayer.dismissExplanation();
+    } else if (trackKind === "recitation") {
+      loadQueueRecitation(id, { shouldPlay: true });
+    } else {
+      leaveExcerpt();
+      trackPlayer.playExplanation(getSupplication(id));
+    }
   }
 
   function playExcerpt(
@@ -181,7 +186,7 @@ export function createPlaybackController(options: Options): PlaybackController {
     const { supplicationId, trackKind } = excerpt.queueTrack;
     // Restoring an explanation would request its stream although the user did not ask for it.
     const positionMs = trackKind === "recitation" ? excerpt.queuePositionMs : 0;
-    loadQueueTrack(supplicationId, "recitation", { shouldPlay: false, positionMs });
+    loadQueueRecitation(supplicationId, { shouldPlay: false, positionMs });
   }
 
   return {

@@ -27,8 +27,8 @@ type Options = Pick<AppDependencies, "player" | "setAudioMode"> & {
 type PlayerDriver = {
   /** Pauses and stops reporting, so that the caller can replace the player's source. */
   detachSource(): void;
-  /** Starts reporting on the player's new source, and seeks it to `positionMs`. */
-  attachSource(positionMs: number): void;
+  /** Starts reporting on the player's new source. */
+  attachSource(): void;
   loadAsset(assetId: number): void;
   /** Plays as soon as the audio mode is set, a source is attached and no seek is pending. */
   play(): void;
@@ -161,11 +161,10 @@ export function createPlayerDriver(options: Options): PlayerDriver {
     setSourceState("detached");
   }
 
-  function attachSource(positionMs: number): void {
+  function attachSource(): void {
     sourceState = "loading";
     staleStatusFilter.expectPosition(0);
     applyPlaybackRate();
-    if (positionMs > 0) void seekTo(positionMs);
     const status = takeDeferredStatus();
     if (status) handleStatus(status);
     startPendingPlayback();
@@ -174,7 +173,7 @@ export function createPlayerDriver(options: Options): PlayerDriver {
   function loadAsset(assetId: number): void {
     detachSource();
     player.replace(assetId);
-    attachSource(0);
+    attachSource();
   }
 
   function play(): void {

@@ -32,7 +32,7 @@ export type LoadOptions = { shouldPlay: boolean; positionMs?: number; range?: Pl
 
 type TrackPlayer = {
   loadRecitation(supplication: Supplication, loadOptions: LoadOptions): void;
-  loadExplanation(supplication: Supplication, loadOptions: LoadOptions): void;
+  playExplanation(supplication: Supplication): void;
   /** Cancels the explanation requested for the current recitation; after a failure, plays it. */
   dismissExplanation(): void;
   /** Clears the track. Its entry's recitation stays loaded, at 0, for Play on the lock screen. */
@@ -152,25 +152,24 @@ export function createTrackPlayer(options: Options): TrackPlayer {
     if (shouldPlay) play();
   }
 
-  function loadExplanation(supplication: Supplication, loadOptions: LoadOptions): void {
-    const { shouldPlay, positionMs = 0 } = loadOptions;
+  function playExplanation(supplication: Supplication): void {
     const url = supplication.explanation_audio_url;
     if (url === null) throw new Error(`No explanation audio for supplicationId ${supplication.id}`);
 
     function showLoading(): void {
       setSource(supplication, "explanation");
       setTrack(supplication, "explanation");
-      if (shouldPlay) play();
+      play();
     }
 
     function startStream(): void {
-      store.setState({ explanationStatus: "ready", positionMs });
-      driver.attachSource(positionMs);
+      store.setState({ explanationStatus: "ready" });
+      driver.attachSource();
       setPlaying(store.getState().isPlaying);
     }
 
     // The entry's own recitation is not interrupted until the device is known to be online.
-    const isDeferred = shouldPlay && store.getState().track?.supplicationId === supplication.id;
+    const isDeferred = store.getState().track?.supplicationId === supplication.id;
     if (!isDeferred) showLoading();
     void explanationLoader.load({
       url,
@@ -218,7 +217,7 @@ export function createTrackPlayer(options: Options): TrackPlayer {
   const { applyPlaybackRate } = driver;
   return {
     loadRecitation,
-    loadExplanation,
+    playExplanation,
     dismissExplanation,
     stop,
     play,
