@@ -36,7 +36,7 @@ body {
 
 .status-bar {
   inset: 0 0 auto;
-  mask: url("/status-bar.svg") center / 390px no-repeat;
+  mask: url("/status-bar.svg") center / min(100%, 390px) no-repeat;
 }
 
 .home-indicator {
