@@ -3,7 +3,7 @@ import type { Phrase, Supplication, Timing } from "@/src/types/catalog";
 import { createUtterance, PAUSE_MS, type UtterancePhrase } from "./audio/utterance";
 import { mapCollectingErrors } from "./errors";
 import { indexGlossary } from "./glossary";
-import { capitalize, transcribePhrase, transcribeWord } from "./phonology/transcription";
+import { capitalizeFirstLetter, transcribePhrase, transcribeWord } from "./phonology/transcription";
 import { type Entry, readEntries } from "./sources/entries";
 import { type Names, readNames, resolveSource } from "./sources/names";
 import { FULL_STOP } from "./sources/phraseSchema";
@@ -51,7 +51,7 @@ function compilePhrases(entry: Entry, voice: Voice): Phrase[] {
         timing: utterance[phraseIndex]?.words[wordIndex]?.timing ?? null,
       })),
       translation_fr: fr,
-      transliteration: startsSentence ? capitalize(transliteration) : transliteration,
+      transliteration: startsSentence ? capitalizeFirstLetter(transliteration) : transliteration,
       timing: getPhraseTiming(voice, phraseIndex),
     };
   });

@@ -10,7 +10,7 @@ const LATIN_LETTERS: Record<string, string> = {
 };
 
 /** Uppercases the first letter that has a case: ʿālima becomes ʿĀlima. */
-export function capitalize(text: string): string {
+export function capitalizeFirstLetter(text: string): string {
   return text.replace(/[^ʾʿ]/, (letter) => letter.toUpperCase());
 }
 
@@ -21,7 +21,7 @@ export function transcribeWord(phonemes: string): string {
     .replace(/(?<=[tkds])h/g, "·h")
     .replace(/./g, (phoneme) => LATIN_LETTERS[phoneme] ?? phoneme);
   const isName = phonemes.startsWith("ʾaḷḷ") || PROPER_NAME.test(phonemes);
-  return (isName ? latin.replace(/[^-]+$/, capitalize) : latin).replace(
+  return (isName ? latin.replace(/[^-]+$/, capitalizeFirstLetter) : latin).replace(
     /(?<=^|-)ʾ(?=[aiuāīū])/gi,
     "",
   );

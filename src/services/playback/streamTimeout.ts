@@ -30,7 +30,7 @@ export function createStreamTimeout({
   function restart(): void {
     cancel();
     deadlineMs = getNowMs() + STREAM_TIMEOUT_MS;
-    timer = setTimeout(expire, STREAM_TIMEOUT_MS);
+    timer = setTimeout(handleTimeout, STREAM_TIMEOUT_MS);
   }
 
   function cancel(): void {
@@ -38,13 +38,13 @@ export function createStreamTimeout({
     clearTimeout(timer);
   }
 
-  function expire(): void {
+  function handleTimeout(): void {
     cancel();
     onTimeout();
   }
 
   function checkDeadline(): void {
-    if (getNowMs() >= deadlineMs) expire();
+    if (getNowMs() >= deadlineMs) handleTimeout();
   }
 
   return { restart, cancel, checkDeadline };
