@@ -95,6 +95,16 @@ export const QUIZ_SCENES: Scene[] = [
     getTarget: (app) => app.getText("gapWrong"),
   },
   {
+    name: "quiz-gaps-missed-word",
+    seed: SINGLE_ENTRY_SEED,
+    async arrange(app) {
+      await startQuiz(app, "gaps");
+      await pickWrongOption(app, await findGapAnswer(app, WORDS));
+      await fillGaps(app, WORDS);
+    },
+    getTarget: (app) => app.getText("gapMistakeCount", { count: 1 }),
+  },
+  {
     name: "quiz-gaps-filled",
     seed: SINGLE_ENTRY_SEED,
     async arrange(app) {

@@ -244,7 +244,7 @@ export const ar: ArabicStrings = {
   currentGap: "الكلمة المطلوبة",
   gapPrompt: "اختر الكلمة الناقصة",
   gapCorrect: "أصبت",
-  gapWrong: "ليست هذه الكلمة. المس الكلمة الصحيحة.",
+  gapWrong: "إجابة غير صحيحة. المس الكلمة الصحيحة.",
   correctWord: "الإجابة الصحيحة",
   wrongWord: "إجابة خاطئة",
   gapMistakeCount: {

@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { readAllProgress } from "@/src/storage/progress";
 import { readLatestQuizSessions } from "@/src/storage/quizSessions";
+import { COLORS } from "@/src/theme/colors";
 import { fillGaps, navigateBack, openTab, pressButtons, pressRole } from "@/test/actions";
 import {
   getAnnouncements,
@@ -156,6 +157,24 @@ describe("in gap mode", () => {
     expect(getButton(`${wrongOption}, Mauvaise réponse`)).toBeOnTheScreen();
     expect(getButton(`${answer}, Bonne réponse`)).toBeOnTheScreen();
     expect(getAnnouncements()).toEqual([`${t("gapWrong")} ${answer}`]);
+  });
+
+  test("a wrong pick leaves the gap blank", async () => {
+    await startQuiz("Mots manquants", [2]);
+
+    await pickWrongOption();
+
+    expect(getLabels("img", /^Mot à trouver$/)).toHaveLength(1);
+  });
+
+  test("a missed word fills its gap in the due color", async () => {
+    await startQuiz("Mots manquants", [2]);
+    const { answer } = await pickWrongOption();
+
+    await pressButtons(`${answer}, Bonne réponse`);
+
+    const text = within(screen.getByLabelText(/\(Mot à trouver\)/));
+    expect(text.getByText(new RegExp(answer))).toHaveStyle({ color: COLORS.light.due });
   });
 
   test("one wrong first pick counts the question as missed", async () => {

@@ -79,7 +79,7 @@ export function GapQuestion({ words, topic, prompt, onAnswered, onContinue }: Pr
       <>
         <Notice
           icon={grade === "knew" ? "check-circle" : "error-outline"}
-          tint={grade === "knew" ? tints.primary : tints.danger}
+          tint={grade === "knew" ? tints.primary : tints.due}
           text={t("gapMistakeCount", { count: wrongOptionsByGap.size })}
         />
         <Button label={t("continue")} onPress={() => onContinue(grade)} />

@@ -77,8 +77,12 @@ export function GapText({
     const isCurrent = gapIndex === currentGapIndex;
     return (
       <ScrollTarget key={wordIndex} isActive={isCurrent}>
-        {isMissed || gapIndex < currentGapIndex ? (
-          <WordBox word={word} tint={isMissed ? tints.danger : tints.primary} />
+        {gapIndex < currentGapIndex ? (
+          <WordBox
+            word={word}
+            tint={isMissed ? tints.due : tints.primary}
+            icon={isMissed ? "error-outline" : undefined}
+          />
         ) : (
           <Blank word={word} currentTint={isCurrent ? tint : undefined} />
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Card } from "@/src/components/ui/Card";
+import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { getPunctuatedText } from "@/src/domain/words";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useColors } from "@/src/hooks/useTheme";
@@ -29,14 +30,20 @@ export function WordBoxCard({ label, hasControls, children }: CardProps): ReactE
   );
 }
 
-type Props = { word: Word; tint?: Tint; isHidden?: boolean };
+type Props = {
+  word: Word;
+  tint?: Tint;
+  /** Shown beside a tinted word, where it cannot touch a vowel mark. */
+  icon?: IconName;
+  isHidden?: boolean;
+};
 
 /** A hidden word keeps its width, so revealing it moves no other word. */
-export function WordBox({ word, tint, isHidden }: Props): ReactElement {
+export function WordBox({ word, tint, icon, isHidden }: Props): ReactElement {
   const colors = useColors();
   const fontSize = useSetting("ar_font_pt");
   return (
-    <View>
+    <View style={icon && styles.withIcon}>
       {isHidden && <View style={[styles.mask, { backgroundColor: colors.surfaceMuted }]} />}
       {tint && <View style={[styles.highlight, { backgroundColor: tint.container }]} />}
       <ArabicText
@@ -48,6 +55,7 @@ export function WordBox({ word, tint, isHidden }: Props): ReactElement {
         {/* Android clips a glyph that overhangs the line, and padding does not prevent it. */}
         {`\u00A0${getPunctuatedText(word)}\u00A0`}
       </ArabicText>
+      {tint && icon && <Icon name={icon} color={tint.accent} size={18} />}
     </View>
   );
 }
@@ -57,5 +65,6 @@ const styles = StyleSheet.create({
   paragraph: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   mask: { position: "absolute", top: "22%", bottom: "22%", left: 4, right: 4, borderRadius: 10 },
   highlight: { position: "absolute", top: "2%", bottom: "8%", left: 2, right: 2, borderRadius: 10 },
+  withIcon: { paddingEnd: 8, flexDirection: "row", alignItems: "center" },
   hidden: { opacity: 0 },
 });
