@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { WordBox, WordBoxCard } from "@/src/components/text/WordBox";
+import { getMaskStyle, WordBox, WordBoxCard } from "@/src/components/text/WordBox";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
 import type { Gap } from "@/src/domain/gapQuestion";
@@ -28,12 +28,12 @@ function Blank({ word, currentTint }: { word: Word; currentTint?: Tint }): React
         role="img"
         aria-label={t(currentTint ? "currentGap" : "gap")}
         style={[
-          styles.blank,
-          {
-            width: em * BLANK_WIDTH_EM,
-            height: em * 1.25,
-            backgroundColor: currentTint?.container ?? colors.surfaceMuted,
-            borderColor: currentTint?.accent ?? colors.surfaceMuted,
+          getMaskStyle(colors),
+          { width: em * BLANK_WIDTH_EM, height: em * 1.25 },
+          currentTint && {
+            backgroundColor: currentTint.container,
+            borderColor: currentTint.accent,
+            borderWidth: 3,
           },
         ]}
       />
@@ -97,5 +97,4 @@ export function GapText({
 
 const styles = StyleSheet.create({
   blankRow: { paddingHorizontal: 4, flexDirection: "row", alignItems: "center", gap: 2 },
-  blank: { borderRadius: 10, borderWidth: 2 },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Card } from "@/src/components/ui/Card";
@@ -7,7 +7,7 @@ import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { getPunctuatedText } from "@/src/domain/words";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useColors } from "@/src/hooks/useTheme";
-import type { Tint } from "@/src/theme/colors";
+import type { Colors, Tint } from "@/src/theme/colors";
 import type { Word } from "@/src/types/catalog";
 
 type CardProps = PropsWithChildren<{
@@ -30,6 +30,19 @@ export function WordBoxCard({ label, hasControls, children }: CardProps): ReactE
   );
 }
 
+/** At 70% opacity the border has a contrast above 3:1 with the card in both themes. */
+const MASK_BORDER_ALPHA = "B3";
+
+/** Returns the fill and border of a box that stands for a word. */
+export function getMaskStyle(colors: Colors): ViewStyle {
+  return {
+    backgroundColor: colors.surfaceMuted,
+    borderColor: colors.textMuted + MASK_BORDER_ALPHA,
+    borderWidth: 1,
+    borderRadius: 10,
+  };
+}
+
 type Props = {
   word: Word;
   tint?: Tint;
@@ -44,7 +57,7 @@ export function WordBox({ word, tint, icon, isHidden }: Props): ReactElement {
   const fontSize = useSetting("ar_font_pt");
   return (
     <View style={icon && styles.withIcon}>
-      {isHidden && <View style={[styles.mask, { backgroundColor: colors.surfaceMuted }]} />}
+      {isHidden && <View style={[styles.mask, getMaskStyle(colors)]} />}
       {tint && <View style={[styles.highlight, { backgroundColor: tint.container }]} />}
       <ArabicText
         aria-hidden={isHidden}
@@ -63,7 +76,7 @@ export function WordBox({ word, tint, icon, isHidden }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingVertical: 16 },
   paragraph: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  mask: { position: "absolute", top: "22%", bottom: "22%", left: 4, right: 4, borderRadius: 10 },
+  mask: { position: "absolute", top: "22%", bottom: "22%", left: 4, right: 4 },
   highlight: { position: "absolute", top: "2%", bottom: "8%", left: 2, right: 2, borderRadius: 10 },
   withIcon: { paddingEnd: 8, flexDirection: "row", alignItems: "center" },
   hidden: { opacity: 0 },
