@@ -114,6 +114,15 @@ export const QUIZ_SCENES: Scene[] = [
     getTarget: (app) => app.getText("gapMistakeCount", { count: 0 }),
   },
   {
+    name: "quiz-translation-expanded",
+    seed: { sql: insertMemorizedProgress([LONGEST_ID], 1) },
+    async arrange(app) {
+      await startQuiz(app, "recall");
+      await app.pressButton("showMore");
+    },
+    getTarget: (app) => app.getButton("showLess"),
+  },
+  {
     name: "quiz-results",
     seed: SINGLE_ENTRY_SEED,
     async arrange(app) {

@@ -172,6 +172,8 @@ export const ar: ArabicStrings = {
   // Review
   review: "المراجعة",
   progress: "التقدّم",
+  showMore: "عرض المزيد",
+  showLess: "عرض أقل",
   hiddenText: "النص مخفي",
   recallPrompt: "سمّع الدعاء من حفظك ثم تحقّق.",
   hint: "تلميح",

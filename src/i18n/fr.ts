@@ -160,6 +160,8 @@ export const fr = {
   // Review
   review: "Révision",
   progress: "Progression",
+  showMore: "Voir la suite",
+  showLess: "Voir moins",
   hiddenText: "Texte masqué",
   recallPrompt: "Récitez de mémoire, puis vérifiez.",
   hint: "Un indice",

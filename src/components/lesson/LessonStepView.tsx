@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
 import { GapQuestion } from "@/src/components/quiz/GapQuestion";
-import { ContentText } from "@/src/components/ui/ContentText";
+import { CollapsibleTranslation } from "@/src/components/review/CollapsibleTranslation";
 import { getItemAt } from "@/src/domain/getItemAt";
 import type { LessonStep } from "@/src/domain/lessonSteps";
 import { useLessonAids } from "@/src/hooks/useLessonAids";
-import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Supplication } from "@/src/types/catalog";
 
@@ -28,7 +27,6 @@ export function LessonStepView({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { showsTranslation } = useLessonAids();
-  const colors = useColors();
   const { phrases, topic } = supplication;
   const heading = (
     <LessonHeading
@@ -54,9 +52,7 @@ export function LessonStepView({
         <>
           {heading}
           {showsTranslation && (
-            <ContentText language="fr" color={colors.textMuted} isCentered>
-              {phrase.translation_fr}
-            </ContentText>
+            <CollapsibleTranslation>{phrase.translation_fr}</CollapsibleTranslation>
           )}
         </>
       );
