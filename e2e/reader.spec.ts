@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { getSupplication } from "@/test/supplications";
+import { getSupplication, LONGEST_ID } from "@/test/supplications";
 
 import type { AppDriver } from "./support/AppDriver";
 import { test } from "./support/fixtures";
@@ -63,6 +63,13 @@ for (const { locale, nextOffset } of [
     });
   });
 }
+
+test("the longest entry opens with its actions and toggles in view", async ({ app }) => {
+  await app.open({ seed: { settings: { last_page: LONGEST_ID } } });
+
+  await expect(app.getButton("learn")).toBeInViewport({ ratio: 1 });
+  await expect(app.getByRole("switch", "byPhrase")).toBeInViewport({ ratio: 1 });
+});
 
 test("a reload reopens the last page", async ({ app, page }) => {
   await app.open();

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from "react";
+import { Fragment, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RecitedParagraph, RecitedText } from "@/src/components/text/RecitedText";
@@ -12,10 +12,12 @@ import { useTranslation } from "@/src/hooks/useTranslation";
 import { formatSource } from "@/src/i18n/format";
 import type { Supplication } from "@/src/types/catalog";
 
-import { ReaderActions } from "./ReaderActions";
 import { PhraseAids } from "./ReadingAids";
 
-export function SupplicationCard({ supplication }: { supplication: Supplication }): ReactElement {
+/** `children` follow the source line. */
+type Props = PropsWithChildren<{ supplication: Supplication }>;
+
+export function SupplicationCard({ supplication, children }: Props): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const translation = useTranslation();
@@ -55,8 +57,7 @@ export function SupplicationCard({ supplication }: { supplication: Supplication 
       >
         {formatSource(supplication.source, translation)}
       </AppText>
-      <Divider />
-      <ReaderActions supplication={supplication} />
+      {children}
     </Card>
   );
 }
