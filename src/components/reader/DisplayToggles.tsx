@@ -42,5 +42,5 @@ export function DisplayToggles({ topic }: { topic: Topic }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, rowGap: 12 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 12 },
 });

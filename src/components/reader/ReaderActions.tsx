@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
@@ -13,16 +13,35 @@ import { useServices } from "@/src/hooks/useServices";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { formatShareMessage } from "@/src/i18n/format";
+import { SCREEN_MARGIN } from "@/src/theme/layout";
+import { TEXT_VARIANTS } from "@/src/theme/typography";
 import type { Supplication } from "@/src/types/catalog";
 
-type ActionProps = TouchableProps & { icon: IconName; label: string; color?: string };
+const COLUMN_COUNT = 5;
+/** From the window's edge to the row's. */
+const ROW_INSET = SCREEN_MARGIN + 5;
+/** The width that the longest label of either language needs at a font scale of 1. */
+const MAX_LABEL_WIDTH = 62;
 
-function Action({ icon, label, color, ...touchableProps }: ActionProps): ReactElement {
+/** Returns the largest font scale at which every label fits its column on one line. */
+function useMaxLabelScale(): number {
+  const columnWidth = (useWindowDimensions().width - 2 * ROW_INSET) / COLUMN_COUNT;
+  return Math.min(columnWidth / MAX_LABEL_WIDTH, TEXT_VARIANTS.iconLabel.maxScale);
+}
+
+type ActionProps = TouchableProps & {
+  icon: IconName;
+  label: string;
+  maxScale: number;
+  color?: string;
+};
+
+function Action({ icon, label, maxScale, color, ...touchableProps }: ActionProps): ReactElement {
   const { textMuted } = useColors();
   return (
     <Touchable aria-label={label} style={styles.action} {...touchableProps}>
       <Icon name={icon} color={color ?? textMuted} />
-      <AppText variant="iconLabel" color={color ?? textMuted} isCentered>
+      <AppText variant="iconLabel" maxScale={maxScale} color={color ?? textMuted} isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -38,6 +57,7 @@ export function ReaderActions({ supplication }: { supplication: Supplication }):
   const isReciting = useIsReciting(supplication);
   const progress = useProgress(supplication.id);
   const { markAsMemorized, unmarkWithUndo } = useProgressActions();
+  const maxScale = useMaxLabelScale();
   const supplicationId = supplication.id;
 
   // iOS drops a share's title, so the message holds everything.
@@ -51,21 +71,24 @@ export function ReaderActions({ supplication }: { supplication: Supplication }):
       <Action
         icon={isReciting ? "pause-circle-filled" : "play-circle-filled"}
         label={t(isReciting ? "pause" : "listen")}
+        maxScale={maxScale}
         color={accent}
         onPress={() => playback.toggleRecitation(supplicationId)}
       />
       <Action
         icon="record-voice-over"
         label={t("learn")}
+        maxScale={maxScale}
         onPress={() => navigation.navigate("Lesson", { supplicationId })}
       />
       <Action
         icon="playlist-add"
         label={t("add")}
         aria-label={t("addToList")}
+        maxScale={maxScale}
         onPress={() => navigation.navigate("AddToList", { supplicationId })}
       />
-      <Action icon="share" label={t("share")} onPress={shareSupplication} />
+      <Action icon="share" label={t("share")} maxScale={maxScale} onPress={shareSupplication} />
       {/* A double tap would otherwise unmark and mark again, which resets the schedule. */}
       <DoubleTapGuard stepKey={String(progress.memorized)} style={styles.guard}>
         <Action
@@ -73,6 +96,7 @@ export function ReaderActions({ supplication }: { supplication: Supplication }):
           aria-checked={progress.memorized}
           icon={progress.memorized ? "check-box" : "check-box-outline-blank"}
           label={t("memorized")}
+          maxScale={maxScale}
           color={progress.memorized ? accent : undefined}
           onPress={() =>
             progress.memorized ? unmarkWithUndo(progress) : markAsMemorized(progress)
@@ -84,22 +108,7 @@ export function ReaderActions({ supplication }: { supplication: Supplication }):
 }
 
 const styles = StyleSheet.create({
-  guard: { flexGrow: 1 },
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: 4,
-    marginHorizontal: -12,
-    paddingVertical: 4,
-  },
-  // Each cell takes its label's width and an equal share of the rest, so no label breaks.
-  action: {
-    flexGrow: 1,
-
-    minWidth: 48,
-    borderRadius: 16,
-    paddingVertical: 8,
-    alignItems: "center",
-    gap: 4,
-  },
+  row: { flexDirection: "row", marginHorizontal: -12, paddingVertical: 4 },
+  guard: { flex: 1, flexDirection: "row" },
+  action: { flex: 1, borderRadius: 16, paddingVertical: 8, alignItems: "center", gap: 4 },
 });
