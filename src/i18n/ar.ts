@@ -345,7 +345,9 @@ export const ar: ArabicStrings = {
   aboutPrivacy:
     "لا حساب ولا إعلانات ولا تتبّع. يبقى تقدّمك وقوائمك وإعداداتك على هذا الجهاز، وفي نسخ النظام الاحتياطية (iCloud أو Google) إن كانت مفعّلة. ولا يتصل التطبيق بالإنترنت إلا إذا شغّلت شرحًا صوتيًّا، فيجلبه من الخادم files.zadapps.info الذي يرى حينئذ عنوان IP الخاص بك والملف المطلوب.",
   transliterationKeyTitle: "مفتاح الحروف اللاتينية",
-  sound_longVowels: "حروف المدّ",
+  sound_longA: "ألف المدّ",
+  sound_longI: "ياء المدّ",
+  sound_longU: "واو المدّ",
   sound_hamza: "الهمزة",
   sound_ayn: "العين",
   sound_h: "الهاء",
@@ -358,7 +360,10 @@ export const ar: ArabicStrings = {
   sound_dh: "الذال",
   sound_sh: "الشين",
   sound_j: "الجيم",
-  sound_emphatics: "حروف الإطباق",
+  sound_emphaticS: "الصاد",
+  sound_emphaticD: "الضاد",
+  sound_emphaticT: "الطاء",
+  sound_emphaticDh: "الظاء",
   licenses: "التراخيص",
   licensesVoice:
     "الصوت الآلي: برنامج MBROLA وصوته ar2، من Faculté Polytechnique de Mons وSEDCO. النصوص المرجعية: sunnah.com (hadith-json) وhadith-api.",

@@ -299,7 +299,9 @@ export const fr = {
   aboutPrivacy:
     "Ni compte, ni publicité, ni mesure d’audience. Votre progression, vos listes et vos réglages restent sur cet appareil, et dans ses sauvegardes système (iCloud ou Google) si vous les avez activées. Internet ne sert que si vous lancez une explication audio\u00A0: elle vient de files.zadapps.info, qui voit alors votre adresse IP et le fichier demandé.",
   transliterationKeyTitle: "Lire la phonétique",
-  sound_longVowels: "voyelles longues\u00A0; u se lit «\u00A0ou\u00A0»",
+  sound_longA: "a long",
+  sound_longI: "i long",
+  sound_longU: "«\u00A0ou\u00A0» long",
   sound_hamza: "bref arrêt de la voix, comme dans «\u00A0asʾaluka\u00A0»",
   sound_ayn: "gorge serrée, comme dans «\u00A0ʿalā\u00A0»",
   sound_h: "h expiré, comme dans l’anglais «\u00A0home\u00A0»",
@@ -312,7 +314,10 @@ export const fr = {
   sound_dh: "comme dans l’anglais «\u00A0this\u00A0»",
   sound_sh: "comme le ch de «\u00A0chat\u00A0»",
   sound_j: "dj, comme dans «\u00A0Djibouti\u00A0»",
-  sound_emphatics: "s, d, t et dh emphatiques, langue relevée",
+  sound_emphaticS: "s emphatique, langue relevée",
+  sound_emphaticD: "d emphatique, langue relevée",
+  sound_emphaticT: "t emphatique, langue relevée",
+  sound_emphaticDh: "dh emphatique, langue relevée",
   licenses: "Licences",
   licensesVoice:
     "Voix de synthèse\u00A0: MBROLA et sa voix ar2, de la Faculté Polytechnique de Mons et de SEDCO. Textes de référence\u00A0: sunnah.com (hadith-json) et hadith-api.",

@@ -9,7 +9,9 @@ import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 
 const SOUNDS = [
-  { name: "longVowels", latin: "ā ī ū", arabic: "ا ي و" },
+  { name: "longA", latin: "ā", arabic: "ا" },
+  { name: "longI", latin: "ī", arabic: "ي" },
+  { name: "longU", latin: "ū", arabic: "و" },
   { name: "hamza", latin: "ʾ", arabic: "ء" },
   { name: "ayn", latin: "ʿ", arabic: "ع" },
   { name: "h", latin: "h", arabic: "ه" },
@@ -22,8 +24,15 @@ const SOUNDS = [
   { name: "dh", latin: "dh", arabic: "ذ" },
   { name: "sh", latin: "sh", arabic: "ش" },
   { name: "j", latin: "j", arabic: "ج" },
-  { name: "emphatics", latin: "ṣ ḍ ṭ ẓ", arabic: "ص ض ط ظ" },
+  { name: "emphaticS", latin: "ṣ", arabic: "ص" },
+  { name: "emphaticD", latin: "ḍ", arabic: "ض" },
+  { name: "emphaticT", latin: "ṭ", arabic: "ط" },
+  { name: "emphaticDh", latin: "ẓ", arabic: "ظ" },
 ] as const;
+
+/** These half rings are too small to tell apart at the size of the letters. */
+const HALF_RINGS = ["ʾ", "ʿ"];
+const HALF_RING_FONT_SIZE = 36;
 
 export function TransliterationKey(): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +46,7 @@ export function TransliterationKey(): ReactElement {
             <AppText
               variant="button"
               language="fr"
+              fontSize={HALF_RINGS.includes(latin) ? HALF_RING_FONT_SIZE : undefined}
               color={colors.primary}
               isCentered
               style={styles.letters}
@@ -57,7 +67,7 @@ export function TransliterationKey(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 4, flexDirection: "row", alignItems: "center", gap: 8 },
-  letters: { width: 56 },
+  row: { paddingVertical: 8, flexDirection: "row", alignItems: "center", gap: 8 },
+  letters: { width: 40 },
   description: { flex: 1 },
 });
