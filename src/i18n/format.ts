@@ -58,7 +58,8 @@ export function formatRelativeDay(dayCount: number, { t }: Translation): string 
 }
 
 export function formatDate(date: Dayjs, pattern: string, { language }: Translation): string {
-  return date.locale(language).format(pattern);
+  // dayjs misspells the Arabic Monday with a hamza.
+  return date.locale(language).format(pattern).replace("إثنين", "اثنين");
 }
 
 export function formatListSize(list: UserList, { t }: Translation): string {

@@ -44,3 +44,10 @@ test("formatDate uses the language's month names and Latin digits", () => {
     "4 مايو",
   ]);
 });
+
+test.each([
+  ["dddd", "الاثنين"],
+  ["ddd", "اثنين"],
+])("formatDate spells the Arabic Monday without a hamza for %s", (pattern, expectedText) => {
+  expect(formatDate(dayjs("2026-05-04T09:00:00"), pattern, ar)).toBe(expectedText);
+});
