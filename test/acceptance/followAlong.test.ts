@@ -120,6 +120,19 @@ describe("the word sheet", () => {
     expect(getText(supplication.glossary[glossaryWord.glossary_index].note_fr)).toBeOnTheScreen();
   });
 
+  test("puts the Arabic note before the French gloss in the Arabic interface", async () => {
+    const { note_ar } = supplication.glossary[glossaryWord.glossary_index];
+    await renderApp({ deviceLanguageCode: "ar" });
+
+    await pressElement(getText(glossaryWord.text_ar));
+
+    const texts = screen.getAllByText(/./).map((element) => element.props.children);
+    expect(texts.filter((text) => [note_ar, glossaryWord.gloss_fr].includes(text))).toEqual([
+      note_ar,
+      glossaryWord.gloss_fr,
+    ]);
+  });
+
   test("plays the word's phrase and stops before the next, despite repeat and auto-next", async () => {
     const device = await renderApp({ settings: { repeat: "all", auto_next: true } });
     const { start_ms, end_ms } = phrases[1].timing;

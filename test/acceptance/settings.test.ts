@@ -159,3 +159,14 @@ describe("About", () => {
     expect(getButton(`${name}, ${license}`)).toBeExpanded();
   });
 });
+
+test("the content size has an Arabic sample in the Arabic interface", async () => {
+  const { explanation_ar, translation_fr } = getSupplication(SHORTEST_ID);
+  const [firstClause] = explanation_ar.split("،");
+  await renderApp({ deviceLanguageCode: "ar", settings: { content_font_pt: 20 } });
+
+  await openTab("الإعدادات");
+
+  expect(getText(new RegExp(`^${firstClause}`))).toHaveStyle({ fontSize: 20 });
+  expect(screen.queryByText(translation_fr)).toBeNull();
+});

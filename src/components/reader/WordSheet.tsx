@@ -24,7 +24,21 @@ export function WordSheet({ route }: ScreenProps<"Word">): ReactElement {
   const glossaryEntry =
     word.glossary_index === null ? null : getItemAt(supplication.glossary, word.glossary_index);
   const isPlaying = usePlayback((state) => state.playbackMode === "range" && state.isPlaying);
+  const isArabic = language === "ar";
   useExcerptCleanup();
+
+  const note = glossaryEntry && (
+    <>
+      {glossaryEntry.term_ar !== word.text_ar && (
+        <ArabicText fontSize={22} color={accent}>
+          {glossaryEntry.term_ar}
+        </ArabicText>
+      )}
+      <ContentText color={isArabic ? colors.text : colors.textMuted} isCentered>
+        {glossaryEntry[`note_${language}`]}
+      </ContentText>
+    </>
+  );
 
   return (
     <Sheet
@@ -44,22 +58,19 @@ export function WordSheet({ route }: ScreenProps<"Word">): ReactElement {
           {word.text_ar}
         </ArabicText>
         <View style={styles.meaning}>
+          {isArabic && note}
           <Transliteration topic={supplication.topic} isCentered>
             {word.transliteration}
           </Transliteration>
-          <ContentText language="fr" variant="label" isCentered>
+          <ContentText
+            language="fr"
+            variant={isArabic ? "body" : "label"}
+            color={isArabic ? colors.textMuted : colors.text}
+            isCentered
+          >
             {word.gloss_fr}
           </ContentText>
-          {glossaryEntry && glossaryEntry.term_ar !== word.text_ar && (
-            <ArabicText fontSize={22} color={accent}>
-              {glossaryEntry.term_ar}
-            </ArabicText>
-          )}
-          {glossaryEntry && (
-            <ContentText color={colors.textMuted} isCentered>
-              {glossaryEntry[`note_${language}`]}
-            </ContentText>
-          )}
+          {!isArabic && note}
         </View>
       </SheetContent>
     </Sheet>

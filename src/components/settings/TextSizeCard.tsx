@@ -50,13 +50,22 @@ function SizeStepper({
   );
 }
 
+function getFirstSentence(text: string): string {
+  return text.replace(/\..*/, ".");
+}
+
 /** The sample is below the steppers, so that they stay under the finger while it grows. */
 export function TextSizeCard(): ReactElement {
   const { catalog } = useServices();
+  const { language } = useTranslation();
   const arabicFontSize = useSetting("ar_font_pt");
   const shortestSupplication = catalog.reduce((shortest, supplication) =>
     supplication.text_ar.length < shortest.text_ar.length ? supplication : shortest,
   );
+  const contentSample =
+    language === "ar"
+      ? getFirstSentence(shortestSupplication.explanation_ar)
+      : shortestSupplication.translation_fr;
 
   return (
     <Card>
@@ -66,9 +75,7 @@ export function TextSizeCard(): ReactElement {
       <Divider />
       <View style={styles.sample}>
         <ArabicText fontSize={arabicFontSize}>{shortestSupplication.text_ar}</ArabicText>
-        <ContentText language="fr" isCentered>
-          {shortestSupplication.translation_fr}
-        </ContentText>
+        <ContentText isCentered>{contentSample}</ContentText>
       </View>
     </Card>
   );
