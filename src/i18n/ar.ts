@@ -241,6 +241,7 @@ export const ar: ArabicStrings = {
   mode_gaps: "ملء الفراغات",
   start: "ابدأ",
   emptyScopeHint: "حدّد الأدعية التي حفظتها أولًا",
+  read: "اقرأ الأدعية",
   latestScores: "آخر النتائج",
   gap: "كلمة ناقصة",
   currentGap: "الكلمة المطلوبة",

@@ -206,6 +206,7 @@ export const fr = {
   mode_gaps: "Mots manquants",
   start: "Commencer",
   emptyScopeHint: "Marquez d’abord des invocations comme mémorisées",
+  read: "Lire",
   latestScores: "Derniers scores",
   gap: "Mot manquant",
   currentGap: "Mot à trouver",

@@ -45,6 +45,14 @@ test.each([
   expect(getText(t("emptyScopeHint"))).toBeOnTheScreen();
 });
 
+test("an empty scope leads to the Reader", async () => {
+  await openQuizSetup();
+
+  await pressButtons("Lire");
+
+  expect(screen.getByRole("checkbox", { name: "Mémorisée" })).toBeOnTheScreen();
+});
+
 test("shows the memorized count and the size of each scope", async () => {
   await openQuizSetup({ progress: PROGRESS, lists: [buildList({ supplicationIds: [7, 8] })] });
 

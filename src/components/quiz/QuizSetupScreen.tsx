@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { Card } from "@/src/components/ui/Card";
 import { Divider } from "@/src/components/ui/Divider";
 import { Icon } from "@/src/components/ui/Icon";
@@ -30,6 +31,26 @@ import { LatestScores } from "./LatestScores";
 const SCOPES = ["memorized", "due", "list"] as const;
 const SCOPE_ICONS = { memorized: "check-circle", due: "history", list: "bookmarks" } as const;
 const MODES = ["recall", "gaps"] as const;
+
+function EmptyScopeActions(): ReactElement {
+  const navigation = useAppNavigation();
+  const { t } = useTranslation();
+  const tints = useTints();
+  return (
+    <>
+      <Notice icon="info-outline" tint={tints.due} text={t("emptyScopeHint")} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="menu-book"
+          label={t("read")}
+          onPress={() => navigation.navigate("Tabs", { screen: "Reader" })}
+        />
+        <Button label={t("start")} disabled />
+      </ButtonRow>
+    </>
+  );
+}
 
 export function QuizSetupScreen({ route }: BottomTabScreenProps<TabParams, "Quiz">): ReactElement {
   const navigation = useAppNavigation();
@@ -73,10 +94,7 @@ export function QuizSetupScreen({ route }: BottomTabScreenProps<TabParams, "Quiz
       title={t("tabQuiz")}
       footer={
         <View style={styles.start}>
-          {isScopeEmpty && (
-            <Notice icon="info-outline" tint={tints.due} text={t("emptyScopeHint")} />
-          )}
-          <Button label={t("start")} disabled={isScopeEmpty} onPress={startQuiz} />
+          {isScopeEmpty ? <EmptyScopeActions /> : <Button label={t("start")} onPress={startQuiz} />}
         </View>
       }
     >
