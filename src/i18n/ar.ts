@@ -44,7 +44,7 @@ export const ar: ArabicStrings = {
   databaseFailedTitle: "تعذّر فتح بياناتك",
   databaseFailedMessage: "لم يُحذف شيء. تحقّق من مساحة التخزين ثم أعد المحاولة.",
   newerDatabaseTitle: "حدّث تطبيق جوامع",
-  newerDatabaseMessage: "بياناتك من إصدار أحدث من التطبيق، وهي سليمة لم تُمسّ.",
+  newerDatabaseMessage: "بياناتك سليمة، لكنها من إصدار أحدث. ثبّت التحديث من متجر التطبيقات.",
   renderFailedTitle: "حدث خطأ",
   renderFailedMessage: "لم يُفقد شيء من تقدّمك وقوائمك.",
 

@@ -35,7 +35,7 @@ export const fr = {
   databaseFailedMessage: "Rien n’a été effacé. Vérifiez l’espace de stockage, puis réessayez.",
   newerDatabaseTitle: "Mettez Jawami à jour",
   newerDatabaseMessage:
-    "Vos données viennent d’une version plus récente de l’application. Elles sont intactes.",
+    "Vos données, intactes, viennent d’une version plus récente. Installez la mise à jour depuis votre boutique d’applications.",
   renderFailedTitle: "Un problème est survenu",
   renderFailedMessage: "Votre progression et vos listes sont conservées.",
 

@@ -8,7 +8,14 @@ import { readLists } from "@/src/storage/lists";
 import { openTab, playFor, pressButtons } from "@/test/actions";
 import { readTableNames } from "@/test/database";
 import { createDevice } from "@/test/device";
-import { getAnnouncements, getButton, getHeading, getPageTitle, t } from "@/test/queries";
+import {
+  getAnnouncements,
+  getButton,
+  getHeading,
+  getPageTitle,
+  queryButton,
+  t,
+} from "@/test/queries";
 import { buildList, buildProgress } from "@/test/records";
 import { launchApp, renderApp } from "@/test/renderApp";
 import { getSupplication, getTitle } from "@/test/supplications";
@@ -67,9 +74,9 @@ test("refuses a database of a newer schema version and leaves it untouched", asy
   device.database.execSync("PRAGMA user_version = 99");
 
   await launchApp(device);
-  await pressButtons("Réessayer");
 
   expect(getHeading(t("newerDatabaseTitle"))).toBeOnTheScreen();
+  expect(queryButton("Réessayer")).toBeNull();
   expect(device.database.getFirstSync("PRAGMA user_version")).toEqual({ user_version: 99 });
   expect(readLists(device.database)).toEqual([buildList()]);
 });

@@ -23,7 +23,9 @@ export function FailureScreen({ failure, onRetry }: Props): ReactElement {
       ]}
     >
       <EmptyState tone="danger" icon="error-outline" title={title} message={t(`${failure}Message`)}>
-        <Button icon="refresh" label={t("retry")} onPress={onRetry} />
+        {failure !== "newerDatabase" && (
+          <Button icon="refresh" label={t("retry")} onPress={onRetry} />
+        )}
       </EmptyState>
     </ScrollView>
   );
