@@ -8,11 +8,13 @@ import { useTranslation } from "@/src/hooks/useTranslation";
 
 const FILTER_ICONS = { memorized: "check-box", new: "done-all", due: "history" } as const;
 
-export function NoSearchResults({ onClearQuery }: { onClearQuery: () => void }): ReactElement {
+type NoResultsProps = { buttonVariant?: "primary" | "secondary"; onClearQuery: () => void };
+
+export function NoSearchResults({ buttonVariant, onClearQuery }: NoResultsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState icon="search-off" title={t("noResultsTitle")} message={t("noResultsMessage")}>
-      <Button label={t("showAll")} onPress={onClearQuery} />
+      <Button variant={buttonVariant} label={t("showAll")} onPress={onClearQuery} />
     </EmptyState>
   );
 }

@@ -15,7 +15,7 @@ import { ResumePrompt } from "./ResumePrompt";
 
 export function LessonScreen({ route }: ScreenProps<"Lesson">): ReactElement {
   const supplication = useServices().getSupplication(route.params.supplicationId);
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const progress = useProgress(supplication.id);
   const { storeProgress } = useProgressActions();
   const phraseCount = supplication.phrases.length;
@@ -49,6 +49,7 @@ export function LessonScreen({ route }: ScreenProps<"Lesson">): ReactElement {
       />
       {isOfferingResume ? (
         <ResumePrompt
+          supplicationTitle={supplication[`title_${language}`]}
           message={t("resumeMessage", phrasePosition)}
           onResume={() => openStep(stepIndex)}
           onStartOver={() => openStep(0)}

@@ -58,7 +58,9 @@ export function SupplicationPickerScreen({
         <SupplicationList
           supplications={searchResults}
           renderRow={renderRow}
-          emptyState={<NoSearchResults onClearQuery={() => setQuery("")} />}
+          emptyState={
+            <NoSearchResults buttonVariant="secondary" onClearQuery={() => setQuery("")} />
+          }
         />
         <MessageBar />
       </View>

@@ -34,7 +34,7 @@ export function NothingDue(): ReactElement {
       <TopBar exit="close" title={t("review")} />
       <TaskLayout>
         <EmptyState
-          icon="done-all"
+          icon={nextReview ? "done-all" : "history"}
           title={t(nextReview?.dayCount === 0 ? "nothingDueNow" : "nothingDueToday")}
           message={message}
         >
