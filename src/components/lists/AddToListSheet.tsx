@@ -1,34 +1,38 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
+import { Divider } from "@/src/components/ui/Divider";
 import { EmptyState } from "@/src/components/ui/EmptyState";
+import { Icon } from "@/src/components/ui/Icon";
+import { TouchableRow } from "@/src/components/ui/Row";
 import { Sheet, SheetTitle } from "@/src/components/ui/Sheet";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useListActions } from "@/src/hooks/useListActions";
 import { useLists } from "@/src/hooks/useLists";
+import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
+import { SCREEN_MARGIN } from "@/src/theme/layout";
 
 import { ListChoices } from "./ListChoices";
 
 export function AddToListSheet({ route, navigation }: ScreenProps<"AddToList">): ReactElement {
   const { supplicationId } = route.params;
   const { t } = useTranslation();
+  const colors = useColors();
   const { toggleItem } = useListActions();
   const hasLists = useLists().length > 0;
+  const openNameSheet = (): void => navigation.navigate("CreateList", { supplicationId });
 
   return (
     <Sheet
       label={t("addToList")}
       footer={
-        <>
-          <Button
-            variant={hasLists ? "plain" : "primary"}
-            icon="add"
-            label={t("newList")}
-            onPress={() => navigation.navigate("CreateList", { supplicationId })}
-          />
-          {hasLists && <Button label={t("done")} onPress={() => navigation.goBack()} />}
-        </>
+        hasLists ? (
+          <Button label={t("done")} onPress={() => navigation.goBack()} />
+        ) : (
+          <Button icon="add" label={t("newList")} onPress={openNameSheet} />
+        )
       }
     >
       {hasLists && <SheetTitle>{t("addToList")}</SheetTitle>}
@@ -45,6 +49,21 @@ export function AddToListSheet({ route, navigation }: ScreenProps<"AddToList">):
           />
         }
       />
+      {hasLists && (
+        <View style={styles.newList}>
+          <Divider />
+          <TouchableRow
+            title={t("newList")}
+            color={colors.primary}
+            leading={<Icon name="add" color={colors.primary} />}
+            onPress={openNameSheet}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  newList: { paddingHorizontal: SCREEN_MARGIN },
+});

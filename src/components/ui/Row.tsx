@@ -84,16 +84,20 @@ export function SelectionIcon({ kind, isSelected }: SelectionProps): ReactElemen
   );
 }
 
+/** The selection icon leads the row, or trails it if `leading` is set. */
 export function SelectableRow({
   kind,
   isSelected,
+  leading,
   ...rowProps
 }: SelectionProps & Omit<ContentProps, "trailing"> & TouchableProps): ReactElement {
+  const icon = <SelectionIcon kind={kind} isSelected={isSelected} />;
   return (
     <TouchableRow
       role={kind}
       aria-checked={isSelected}
-      trailing={<SelectionIcon kind={kind} isSelected={isSelected} />}
+      leading={leading ?? icon}
+      trailing={leading ? icon : undefined}
       {...rowProps}
     />
   );
