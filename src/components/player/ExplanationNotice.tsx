@@ -5,9 +5,14 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { Notice } from "@/src/components/ui/Notice";
 import { usePlayback } from "@/src/hooks/usePlayback";
 import { useServices } from "@/src/hooks/useServices";
-import { useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
-import { HEADER_CHIP_TINT } from "@/src/theme/colors";
+import { COLORS, HEADER_CHIP_TINT } from "@/src/theme/colors";
+
+/** The player is dark in both themes, so the dark theme's tints would not stand out on it. */
+const FAILURE_TINTS = {
+  offline: { container: COLORS.light.dueContainer, accent: COLORS.light.due },
+  error: { container: COLORS.light.dangerContainer, accent: COLORS.light.danger },
+};
 
 export function ExplanationNotice({
   supplicationId,
@@ -16,7 +21,6 @@ export function ExplanationNotice({
 }): ReactElement | null {
   const { playback } = useServices();
   const { t } = useTranslation();
-  const tints = useTints();
   const status = usePlayback((state) => state.explanationStatus);
 
   if (status === "idle" || status === "ready") return null;
@@ -29,7 +33,7 @@ export function ExplanationNotice({
     );
   }
 
-  const tint = status === "offline" ? tints.due : tints.danger;
+  const tint = FAILURE_TINTS[status];
   return (
     <Notice icon={status === "offline" ? "wifi-off" : "error-outline"} text={text} tint={tint}>
       <IconButton
