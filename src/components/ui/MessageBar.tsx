@@ -8,7 +8,8 @@ import { useServices } from "@/src/hooks/useServices";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Message } from "@/src/services/messageStore";
-import { BUTTON_RADIUS, PADDED_COLUMN, TOUCH_TARGET } from "@/src/theme/layout";
+import { SHADOW_COLOR } from "@/src/theme/colors";
+import { BUTTON_RADIUS, COLUMN, TOUCH_TARGET } from "@/src/theme/layout";
 
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -61,8 +62,13 @@ export function MessageBar({ bottomMargin = 8 }: { bottomMargin?: number }): Rea
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", start: 0, end: 0, pointerEvents: "box-none" },
-  column: PADDED_COLUMN,
-  bar: { borderRadius: BUTTON_RADIUS, flexDirection: "row", alignItems: "center" },
+  column: { ...COLUMN, paddingHorizontal: 8 },
+  bar: {
+    borderRadius: BUTTON_RADIUS,
+    boxShadow: `0 4px 12px ${SHADOW_COLOR}`,
+    flexDirection: "row",
+    alignItems: "center",
+  },
   text: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
   undo: {
     minHeight: TOUCH_TARGET,
