@@ -32,9 +32,12 @@ function ReviewSession({ supplicationIds }: { supplicationIds: number[] }): Reac
         fraction={(currentIndex + 1) / supplicationIds.length}
         label={t("position", { position: currentIndex + 1, total: supplicationIds.length })}
       >
-        {results.length > 0 && (
-          <IconButton icon="undo" label={t("undoGrade")} onPress={undoLastGrade} />
-        )}
+        <IconButton
+          icon="undo"
+          label={t("undoGrade")}
+          disabled={results.length === 0}
+          onPress={undoLastGrade}
+        />
       </ProgressTopBar>
       <RecallQuestion
         key={currentId}
