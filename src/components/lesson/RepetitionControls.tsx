@@ -20,6 +20,7 @@ import type { Tint } from "@/src/theme/colors";
 import type { Supplication } from "@/src/types/catalog";
 
 function PauseCountdown({ pauseMs, tint }: { pauseMs: number; tint: Tint }): ReactElement {
+  const transformOrigin = useTranslation().direction === "rtl" ? "right" : "left";
   const remainingFraction = useSharedValue(1);
   const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingFraction.get() }] }));
 
@@ -32,7 +33,9 @@ function PauseCountdown({ pauseMs, tint }: { pauseMs: number; tint: Tint }): Rea
 
   return (
     <View testID="pause-countdown" style={[styles.countdown, { backgroundColor: tint.container }]}>
-      <Animated.View style={[styles.countdown, { backgroundColor: tint.accent }, barStyle]} />
+      <Animated.View
+        style={[styles.countdown, { backgroundColor: tint.accent, transformOrigin }, barStyle]}
+      />
     </View>
   );
 }
@@ -86,6 +89,6 @@ export function RepetitionControls({ supplication, phraseIndex }: Props): ReactE
 const styles = StyleSheet.create({
   controls: { paddingBottom: 8, gap: 8 },
   countdown: { alignSelf: "center", width: 160, height: 6, borderRadius: 3 },
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { paddingTop: 8, flexDirection: "row", alignItems: "center" },
   side: { flex: 1, alignItems: "center" },
 });
