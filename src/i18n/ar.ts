@@ -302,7 +302,7 @@ export const ar: ArabicStrings = {
   theme: "المظهر",
   theme_light: "فاتح",
   theme_dark: "داكن",
-  theme_system: "حسب النظام",
+  theme_system: "تلقائي",
   textSize: "حجم الخط",
   ar_font_pt: "نص الدعاء",
   content_font_pt: "النصوص الأخرى",

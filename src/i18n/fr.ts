@@ -144,7 +144,7 @@ export const fr = {
   listNameError_tooLong: "Le nom ne doit pas dépasser %{max} caractères.",
   discardNameQuestion: "Fermer sans enregistrer ce nom\u00A0?",
   discard: "Abandonner",
-  playList: "Tout écouter",
+  playList: "Écouter",
   nowPlaying: "En cours",
   readList: "Lire",
   emptyListTitle: "Cette liste est vide",

@@ -61,5 +61,5 @@ export function ResultRow({ supplicationId, grade }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  learn: { alignSelf: "flex-start", marginStart: BADGE_SIZE + 12, marginBottom: 12, marginTop: -4 },
+  learn: { alignSelf: "flex-start", marginStart: BADGE_SIZE + 12, marginBottom: 12 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RecitedText } from "@/src/components/text/RecitedText";
 import { Transliteration } from "@/src/components/text/Transliteration";
@@ -29,9 +29,11 @@ export function RevealedCard({ supplication }: { supplication: Supplication }): 
       <Card style={styles.card}>
         <RecitedText supplication={supplication} highlight={tint} />
         {showsTransliteration && (
-          <Transliteration topic={supplication.topic} isCentered>
-            {supplication.transliteration}
-          </Transliteration>
+          <View style={styles.transliteration}>
+            <Transliteration topic={supplication.topic} isCentered>
+              {supplication.transliteration}
+            </Transliteration>
+          </View>
         )}
         <Chip
           icon={isReciting ? "pause" : "play-arrow"}
@@ -49,5 +51,6 @@ export function RevealedCard({ supplication }: { supplication: Supplication }): 
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 16 },
+  transliteration: { paddingTop: 8 },
   listen: { alignSelf: "center", marginTop: 12 },
 });

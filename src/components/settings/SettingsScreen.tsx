@@ -79,5 +79,5 @@ export function SettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { ...PADDED_COLUMN, paddingBottom: 16, gap: 16 },
-  choices: { paddingHorizontal: 12, paddingVertical: 12, gap: 8 },
+  choices: { paddingHorizontal: 8, paddingVertical: 8, gap: 8 },
 });

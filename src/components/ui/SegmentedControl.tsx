@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: TOUCH_TARGET - 2 * TRACK_PADDING,
     borderRadius: BUTTON_RADIUS - TRACK_PADDING,
+    paddingHorizontal: 4,
     justifyContent: "center",
   },
 });

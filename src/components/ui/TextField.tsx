@@ -24,6 +24,7 @@ export function TextField({
     <View
       style={[
         styles.field,
+        !trailing && styles.withoutTrailing,
         {
           backgroundColor: colors.surfaceMuted,
           borderColor: hasError ? colors.danger : focusColor,
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
   },
+  withoutTrailing: { paddingEnd: 12 },
   input: {
     flex: 1,
     minWidth: 0,
