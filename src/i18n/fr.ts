@@ -128,7 +128,8 @@ export const fr = {
 
   // Lists
   noListsTitle: "Pas encore de liste —\ncréez-en une",
-  noListsMessage: "Rassemblez les invocations du matin, de la prière ou celles que vous apprenez.",
+  noListsMessage:
+    "Rassemblez les invocations du matin, celles de la prière ou celles que vous apprenez.",
   createList: "Créer une liste",
   newList: "Nouvelle liste",
   renameList: "Renommer la liste",
@@ -178,7 +179,7 @@ export const fr = {
   nothingDueNow: "Rien à réviser pour l’instant",
   nextReview: "Prochaine révision\u00A0: %{day} à %{time}.",
   nothingMemorized:
-    "Apprenez une invocation ou cochez «\u00A0Mémorisée\u00A0»\u00A0: elle reviendra ici dès le lendemain.",
+    "Marquez une invocation comme mémorisée\u00A0: elle reviendra ici dès le lendemain.",
   learnSupplication: "Apprendre une invocation",
   backToReader: "Revenir à la lecture",
   resultsPerfect: "Excellent",
@@ -192,7 +193,7 @@ export const fr = {
   score: "Score\u00A0: %{score} sur %{total}",
 
   // Quiz
-  memorizedCaption: { one: "mémorisée", other: "mémorisées" },
+  memorizedCaption: "invocations mémorisées",
   todayShort: "auj.",
   reviewCount: { zero: "aucune révision", one: "%{count} révision", other: "%{count} révisions" },
   quizScope: "Sur quoi\u00A0?",
@@ -244,8 +245,9 @@ export const fr = {
   startOver: "Recommencer",
   lessonFinished: "Leçon terminée",
   offerMemorized:
-    "Vous la savez par cœur\u00A0? Marquez-la comme mémorisée\u00A0: vous la réviserez demain.",
-  alreadyMemorized: "Elle est déjà mémorisée\u00A0: la date de sa révision ne change pas.",
+    "Vous savez cette invocation par cœur\u00A0? Marquez-la comme mémorisée\u00A0: vous la réviserez demain.",
+  alreadyMemorized:
+    "Cette invocation est déjà mémorisée\u00A0: la date de sa révision ne change pas.",
   markMemorized: "Marquer comme mémorisée",
   later: "Plus tard",
 

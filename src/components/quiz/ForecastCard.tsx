@@ -33,7 +33,7 @@ export function ForecastCard(): ReactElement {
             {t("position", { position: memorizedCount, total: catalog.length })}
           </AppText>
           <AppText variant="control" color={HEADER_COLORS.text}>
-            {t("memorizedCaption", { count: memorizedCount })}
+            {t("memorizedCaption")}
           </AppText>
         </View>
         <DueBadge />
