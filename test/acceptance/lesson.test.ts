@@ -39,6 +39,16 @@ describe("the lesson of the shortest entry", () => {
     return device;
   }
 
+  test("asks to check the recitation once the whole text is revealed", async () => {
+    await openLesson(SHORTEST_ID);
+    await advanceToReciteStep(getSupplication(SHORTEST_ID).phrases[0]);
+
+    await pressButtons("Afficher");
+
+    expect(getText(t("checkRecitation"))).toBeOnTheScreen();
+    expect(queryText(t("reciteWholeText"))).toBeNull();
+  });
+
   test("ends after three steps with the offer to mark it", async () => {
     await finishLesson();
 

@@ -67,10 +67,18 @@ export function LessonStepView({
           {...reciteProps}
           phrases={hiddenPhrases}
           instruction={t("recitePhrases", { count: hiddenPhrases.length })}
+          redoLabel={t("redoPhrase")}
         />
       );
     }
     case "final":
-      return <ReciteStep {...reciteProps} phrases={phrases} instruction={t("reciteWholeText")} />;
+      return (
+        <ReciteStep
+          {...reciteProps}
+          phrases={phrases}
+          instruction={t("reciteWholeText")}
+          redoLabel={t("redo")}
+        />
+      );
   }
 }

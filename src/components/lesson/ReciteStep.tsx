@@ -17,6 +17,7 @@ type Props = {
   phrases: readonly Phrase[];
   topic: Topic;
   instruction: string;
+  redoLabel: string;
   onContinue: () => void;
   onRedoPhrase: () => void;
 };
@@ -26,6 +27,7 @@ export function ReciteStep({
   phrases,
   topic,
   instruction,
+  redoLabel,
   onContinue,
   onRedoPhrase,
 }: Props): ReactElement {
@@ -38,7 +40,7 @@ export function ReciteStep({
 
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" icon="replay" label={t("redoPhrase")} onPress={onRedoPhrase} />
+      <Button variant="secondary" icon="replay" label={redoLabel} onPress={onRedoPhrase} />
       {isRevealed ? (
         <Button label={t("continue")} onPress={onContinue} />
       ) : (
@@ -56,7 +58,7 @@ export function ReciteStep({
       {heading}
       <View>
         <AppText variant="label" isCentered>
-          {instruction}
+          {isRevealed ? t("checkRecitation") : instruction}
         </AppText>
         <AppText variant="caption" color={colors.textMuted} isCentered>
           {t(isRevealed ? "continueOrRedo" : "tapToReveal")}
