@@ -361,6 +361,6 @@ export const ar: ArabicStrings = {
   sound_emphaticT: "الطاء",
   sound_emphaticDh: "الظاء",
   licenses: "التراخيص",
-  licensesVoice:
-    "الصوت الآلي: برنامج MBROLA وصوته ar2، من Faculté Polytechnique de Mons وSEDCO. النصوص المرجعية: sunnah.com (hadith-json) وhadith-api.",
+  licensesVoice: "الصوت الآلي: برنامج MBROLA وصوته ar2",
+  licensesTexts: "النصوص المرجعية",
 };

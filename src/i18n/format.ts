@@ -12,6 +12,11 @@ export function joinDetails(...details: string[]): string {
   return details.join("\u00A0· ");
 }
 
+/** Puts a word joiner after each hyphen, because Readex Pro has no non-breaking hyphen. */
+export function preventHyphenBreaks(text: string): string {
+  return text.replaceAll("-", "-\u2060");
+}
+
 export function formatNumberedTitle(supplication: Supplication, language: Language): string {
   return `${supplication.order}. ${supplication[`title_${language}`]}`;
 }

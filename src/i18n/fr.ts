@@ -324,6 +324,6 @@ export const fr = {
   sound_emphaticT: "t emphatique, langue relevée",
   sound_emphaticDh: "dh emphatique, langue relevée",
   licenses: "Licences",
-  licensesVoice:
-    "Voix de synthèse\u00A0: MBROLA et sa voix ar2, de la Faculté Polytechnique de Mons et de SEDCO. Textes de référence\u00A0: sunnah.com (hadith-json) et hadith-api.",
+  licensesVoice: "Voix de synthèse\u00A0: MBROLA et sa voix ar2",
+  licensesTexts: "Textes de référence",
 };

@@ -14,6 +14,7 @@ import { TopBar } from "@/src/components/ui/TopBar";
 import type { ScreenProps } from "@/src/hooks/useAppNavigation";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
+import { preventHyphenBreaks } from "@/src/i18n/format";
 import { TRANSLATIONS } from "@/src/i18n/translation";
 import { HEADER_COLORS } from "@/src/theme/colors";
 import { CARD_RADIUS } from "@/src/theme/layout";
@@ -60,7 +61,10 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement 
             {t("version", { version: appConfig.expo.version })}
           </AppText>
         </View>
-        <TextSection title={t("aboutSourceTitle")} paragraphs={[t("aboutSource")]} />
+        <TextSection
+          title={t("aboutSourceTitle")}
+          paragraphs={[preventHyphenBreaks(t("aboutSource"))]}
+        />
         <TextSection
           title={t("aboutStatusTitle")}
           paragraphs={[t("aboutStatus"), t("aboutVoice")]}

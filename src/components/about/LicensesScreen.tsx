@@ -9,12 +9,38 @@ import { TouchableRow } from "@/src/components/ui/Row";
 import { TopBar } from "@/src/components/ui/TopBar";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
+import { isolateText } from "@/src/i18n/bidi";
+import { preventHyphenBreaks } from "@/src/i18n/format";
 import { PADDED_COLUMN } from "@/src/theme/layout";
 
 import licenses from "./licenses.json";
 import licenseTexts from "./licenseTexts.json";
 
 const TEXTS_BY_LICENSE: Record<string, string> = licenseTexts;
+
+const CREDITS = [
+  { titleKey: "licensesVoice", names: ["Faculté Polytechnique de Mons", "SEDCO"] },
+  { titleKey: "licensesTexts", names: ["sunnah.com (hadith-json)", "hadith-api"] },
+] as const;
+
+/** One name per line, because a Latin name that wraps inside an Arabic sentence is hard to read. */
+function Credits(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {CREDITS.map(({ titleKey, names }) => (
+        <View key={titleKey} style={styles.paragraph}>
+          <AppText variant="label">{t(titleKey)}</AppText>
+          {names.map((name) => (
+            <AppText key={name} fontSize={14}>
+              {isolateText(preventHyphenBreaks(name))}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
 
 function LicenseRow({ name, license, copyright }: (typeof licenses)[number]): ReactElement {
   const colors = useColors();
@@ -56,11 +82,7 @@ export function LicensesScreen(): ReactElement {
         data={licenses}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenseRow {...item} />}
-        ListHeaderComponent={
-          <AppText fontSize={14} style={styles.paragraph}>
-            {t("licensesVoice")}
-          </AppText>
-        }
+        ListHeaderComponent={Credits}
         ItemSeparatorComponent={Divider}
         windowSize={5}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}

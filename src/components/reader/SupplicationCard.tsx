@@ -9,7 +9,7 @@ import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
-import { formatSource } from "@/src/i18n/format";
+import { formatSource, preventHyphenBreaks } from "@/src/i18n/format";
 import type { Supplication } from "@/src/types/catalog";
 
 import { PhraseAids } from "./ReadingAids";
@@ -55,7 +55,7 @@ export function SupplicationCard({ supplication, children }: Props): ReactElemen
         isCentered
         style={styles.source}
       >
-        {formatSource(supplication.source, translation)}
+        {preventHyphenBreaks(formatSource(supplication.source, translation))}
       </AppText>
       {children}
     </Card>
