@@ -7,6 +7,7 @@ import type { Scene } from "./scene";
 
 const SAMPLE = { sample: "progress" } as const;
 const LONGEST_NAME = "Invocations du matin et du soir à revoir";
+const LONG_ARABIC_NAME = "أدعية الصباح والمساء وبعد الصلوات الخمس";
 
 async function pressInSampleList(app: AppDriver, key: TranslationKey): Promise<void> {
   await openList(app, "Matin");
@@ -29,7 +30,7 @@ export const LIST_SCENES: Scene[] = [
   {
     name: "lists",
     isScreen: true,
-    seed: { ...SAMPLE, sql: insertList(LONGEST_NAME, [6]) },
+    seed: { ...SAMPLE, sql: insertList(LONGEST_NAME, [6]) + insertList(LONG_ARABIC_NAME, [2]) },
     arrange: (app) => app.openTab("Lists"),
     getTarget: (app) => app.getButton("createList"),
   },
@@ -80,6 +81,13 @@ export const LIST_SCENES: Scene[] = [
     isScreen: true,
     seed: SAMPLE,
     arrange: (app) => openList(app, "Matin"),
+    getTarget: (app) => app.getButton("playList"),
+  },
+  {
+    name: "list-long-arabic-name",
+    isScreen: true,
+    seed: { sql: insertList(LONG_ARABIC_NAME, [2, 5]) },
+    arrange: (app) => openList(app, LONG_ARABIC_NAME),
     getTarget: (app) => app.getButton("playList"),
   },
   {

@@ -33,6 +33,12 @@ export const READER_SCENES: Scene[] = [
     getTarget: (app) => app.getByTestId("spoken-word"),
   },
   {
+    name: "reader-controls",
+    isScreen: true,
+    arrange: (app) => app.getButton("learn").evaluate((button) => button.scrollIntoView()),
+    getTarget: (app) => app.getByRole("switch", "byPhrase"),
+  },
+  {
     name: "reader-shortest",
     seed: { settings: { last_page: SHORTEST_ID } },
     getTarget: (app) => app.getTitleHeading(SHORTEST_ID),
@@ -45,7 +51,14 @@ export const READER_SCENES: Scene[] = [
   {
     name: "reader-phrases",
     isScreen: true,
-    seed: { settings: { last_page: 2, show_phrases: true } },
+    seed: {
+      settings: {
+        last_page: 2,
+        show_phrases: true,
+        show_translation: true,
+        show_transliteration: true,
+      },
+    },
     getTarget: (app) => app.getTitleHeading(2),
   },
   {
