@@ -1,4 +1,3 @@
-import { Amiri_400Regular } from "@expo-google-fonts/amiri/400Regular";
 import { ReadexPro_400Regular } from "@expo-google-fonts/readex-pro/400Regular";
 import { ReadexPro_600SemiBold } from "@expo-google-fonts/readex-pro/600SemiBold";
 import { QueryClientProvider } from "@tanstack/react-query";
@@ -20,7 +19,7 @@ import { FONTS } from "@/src/theme/typography";
 import type { AppDependencies } from "@/src/types/dependencies";
 
 const FONT_ASSETS = {
-  [FONTS.amiri]: Amiri_400Regular,
+  [FONTS.amiri]: require("@/assets/fonts/amiri.ttf"),
   [FONTS.regular]: ReadexPro_400Regular,
   [FONTS.semiBold]: ReadexPro_600SemiBold,
   ...ICON_FONT,
