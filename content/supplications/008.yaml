@@ -52,7 +52,7 @@ explanation:
     إليه. وقد رُوي «ظلمًا كبيرًا» مكان «ظلمًا كثيرًا».
   fr: >-
     Abu Bakr demanda au Prophète ﷺ une invocation à dire dans sa prière, et reçut celle-ci ; une
-    version ajoute qu’il la voulait aussi pour chez lui. On y avoue d’abord ses torts, puis on
+    version ajoute qu’il voulait aussi la dire chez lui. On y avoue d’abord ses torts, puis on
     reconnaît qu’Allah seul pardonne, avant de L’implorer par deux noms qui répondent à la demande.
     Si un homme du rang d’Abu Bakr a été invité à cet aveu, personne ne peut se croire sans faute.
     Certains rapporteurs disent « un grand tort » au lieu de « beaucoup de tort ».

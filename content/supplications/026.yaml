@@ -66,11 +66,11 @@ phrases:
     fr: >-
       est un bien pour moi dans ma religion, ma vie d’ici-bas et l’issue de ma destinée,
   - words:
-      - فَاقْدُرْهُ: alors destine-la
-      - لِي: à moi
-      - وَيَسِّرْهُ: et facilite-la
+      - فَاقْدُرْهُ: alors décrète-la
+      - لِي: pour moi
+      - وَيَسِّرْهُ: et rends-la facile
       - لِي،: pour moi
-    fr: alors destine-la-moi et facilite-la-moi,
+    fr: alors décrète-la pour moi, rends-la-moi facile,
   - words:
       - ثُمَّ: puis
       - بَارِكْ: mets la bénédiction
