@@ -1,5 +1,5 @@
-/** The mean advance of Readex Pro's characters in the catalog's French translations. */
-const CHARACTER_WIDTH_EM = 0.47;
+/** Readex Pro's mean advance is 0.45 to 0.5 em in each of the catalog's French translations. */
+const CHARACTER_WIDTH_EM = 0.5;
 
 /** Returns about how many lines the French `text` takes when it wraps at `lineWidthEm`. */
 export function estimateLineCount(text: string, lineWidthEm: number): number {
