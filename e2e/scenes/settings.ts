@@ -65,7 +65,7 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: "about-transliteration-key",
     arrange: (app) => pressInSettings(app, "about"),
-    getTarget: (app) => app.getText("sound_pharyngealH"),
+    getTarget: (app) => app.getText("sound_hamza"),
   },
   {
     name: "licenses",
