@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   paragraph: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   mask: { position: "absolute", top: "22%", bottom: "22%", left: 4, right: 4 },
   highlight: { position: "absolute", top: "2%", bottom: "8%", left: 2, right: 2, borderRadius: 10 },
-  withIcon: { paddingEnd: 8, flexDirection: "row", alignItems: "center" },
+  withIcon: { paddingHorizontal: 8, flexDirection: "row", alignItems: "center" },
   hidden: { opacity: 0 },
 });
