@@ -28,7 +28,7 @@ export function ForecastCard(): ReactElement {
     <View style={styles.card}>
       <StarPattern />
       <View style={styles.summary}>
-        <View>
+        <View style={styles.count}>
           <AppText variant="heading" color={HEADER_COLORS.text}>
             {t("position", { position: memorizedCount, total: catalog.length })}
           </AppText>
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 8,
   },
+  count: { flexGrow: 1, flexBasis: 120 },
   days: { flexDirection: "row", alignItems: "flex-end", marginHorizontal: -4 },
   day: { flex: 1, gap: 2 },
   bar: { borderRadius: 6, marginHorizontal: 4 },
