@@ -1,12 +1,15 @@
-import { useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 
 import { gradeProgress } from "@/src/domain/reviewSchedule";
 import { playHaptic } from "@/src/services/haptics";
+import { saveGradedItem } from "@/src/storage/grades";
 import type { Grade, Progress, QuizSession } from "@/src/types/models";
 
-import { findProgress, useProgressValue } from "./useProgress";
+import { findProgress, PROGRESS_QUERY, useProgressValue } from "./useProgress";
 import { useProgressActions } from "./useProgressActions";
+import { QUIZ_SESSIONS_QUERY } from "./useQuizSessions";
 import { useServices } from "./useServices";
+import { refreshQuery, writeAndRefresh } from "./useStoredQuery";
 
 export type GradeResult = { supplicationId: number; grade: Grade; previousProgress: Progress };
 
@@ -30,12 +33,17 @@ export function useGradingSession(
   supplicationIds: readonly number[],
   createQuizSession?: (results: GradeResult[]) => QuizSession,
 ): GradingSession {
-  const { getNow } = useServices();
-  const { storeGradedItem, restoreSchedule } = useProgressActions();
+  const services = useServices();
+  const { restoreSchedule } = useProgressActions();
   const progressRows = useProgressValue((rows) => rows);
   const [results, setResults] = useState<GradeResult[]>([]);
   const [currentIndex, setCurrentIndex] = useState(0);
   const currentId = supplicationIds[currentIndex];
+
+  // Only the covered tabs show an earlier item's grade, so progress is reread after the next
+  // question has rendered, or on unmount if that is sooner.
+  const renderedResults = useDeferredValue(results);
+  useEffect(() => () => refreshQuery(services, PROGRESS_QUERY), [services, renderedResults]);
 
   const saveGrade = (grade: Grade): boolean => {
     if (currentId === undefined || results.length > currentIndex) return true;
@@ -43,8 +51,12 @@ export function useGradingSession(
     const nextResults = [...results, { supplicationId: currentId, grade, previousProgress }];
     const isLastItem = nextResults.length === supplicationIds.length;
     const finishedQuiz = isLastItem ? createQuizSession?.(nextResults) : undefined;
-    if (!storeGradedItem(gradeProgress(previousProgress, grade, getNow()), finishedQuiz))
-      return false;
+    const progress = gradeProgress(previousProgress, grade, services.getNow());
+    const queries = isLastItem ? [PROGRESS_QUERY, QUIZ_SESSIONS_QUERY] : [];
+    const isSaved = writeAndRefresh(services, queries, (database) =>
+      saveGradedItem(database, progress, finishedQuiz),
+    );
+    if (!isSaved) return false;
 
     playHaptic();
     setResults(nextResults);

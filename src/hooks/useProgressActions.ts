@@ -1,9 +1,8 @@
 import { markMemorized, unmarkMemorized } from "@/src/domain/reviewSchedule";
-import { saveGradedItem } from "@/src/storage/grades";
-import { readAllProgress, resetProgress, saveProgress } from "@/src/storage/progress";
-import type { Progress, QuizSession } from "@/src/types/models";
-
 import { playHaptic } from "@/src/services/haptics";
+import { readAllProgress, resetProgress, saveProgress } from "@/src/storage/progress";
+import type { Progress } from "@/src/types/models";
+
 import { findProgress, PROGRESS_QUERY } from "./useProgress";
 import { QUIZ_SESSIONS_QUERY } from "./useQuizSessions";
 import { useServices } from "./useServices";
@@ -12,7 +11,6 @@ import { writeAndRefresh } from "./useStoredQuery";
 /** Each action returns false if its write failed. */
 type ProgressActions = {
   storeProgress: (progress: Progress) => boolean;
-  storeGradedItem: (progress: Progress, finishedQuiz: QuizSession | undefined) => boolean;
   /** Undoes a change to the schedule, and keeps the phrase at which a lesson now resumes. */
   restoreSchedule: (previousProgress: Progress) => boolean;
   markAsMemorized: (progress: Progress) => boolean;
@@ -42,12 +40,6 @@ export function useProgressActions(): ProgressActions {
   return {
     storeProgress,
     restoreSchedule,
-    storeGradedItem: (progress, finishedQuiz) => {
-      const queries = finishedQuiz ? [PROGRESS_QUERY, QUIZ_SESSIONS_QUERY] : [PROGRESS_QUERY];
-      return writeAndRefresh(services, queries, (database) =>
-        saveGradedItem(database, progress, finishedQuiz),
-      );
-    },
     markAsMemorized: (progress) => {
       if (!storeProgress(markMemorized(progress, services.getNow()))) return false;
       playHaptic();
