@@ -45,6 +45,15 @@ describe("during a long recitation", () => {
     expect(scrollTo.mock.calls).toEqual(Array(2).fill([{ y: 1750, animated: true }]));
   });
 
+  test("the Reader scrolls to the current phrase alone after a resize", async () => {
+    await playIntoPhrase(device, 1);
+    scrollTo.mockClear();
+
+    fireEvent(scrollView, "layout", { nativeEvent: { layout: { height: 400 } } });
+
+    expect(scrollTo.mock.calls).toEqual([[{ y: 1850, animated: true }]]);
+  });
+
   test("the Reader does not scroll while the user drags it", async () => {
     fireEvent(scrollView, "scrollBeginDrag");
 

@@ -1,5 +1,6 @@
-import { createContext, type ReactElement, use, useEffect, useRef, useState } from "react";
+import { createContext, type ReactElement, use, useEffect, useRef } from "react";
 import {
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   ScrollView,
@@ -16,34 +17,48 @@ import { calculateRevealOffset } from "@/src/domain/revealOffset";
 const SCROLL_ANIMATION_MS = 700;
 const MANUAL_SCROLL_TIMEOUT_MS = 3000;
 
-type ScrollIntoView = (target: View, pausesOnManualScroll: boolean) => void;
+/** Scrolls to `target` now and after each resize, until the returned function is called. */
+type KeepInView = (target: View, pausesOnManualScroll: boolean) => () => void;
 
-const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
+const KeepInViewContext = createContext<KeepInView | null>(null);
 
 /** A vertical scroll view that keeps its active `ScrollTarget` visible. */
 export function AutoScrollView({ children, ...scrollViewProps }: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
-  // State, so that the active target scrolls into view again when the height changes.
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const viewportHeightRef = useRef(0);
+  const resizeListenersRef = useRef(new Set<() => void>());
   const automaticScrollAtRef = useRef(-Infinity);
   const manualScrollAtRef = useRef(-Infinity);
   const isDraggingRef = useRef(false);
   const isMotionReduced = useReducedMotion();
 
-  const scrollIntoView: ScrollIntoView = (target, pausesOnManualScroll) => {
+  const scrollIntoView = (target: View, pausesOnManualScroll: boolean): void => {
     const isUserScrolling =
       isDraggingRef.current || Date.now() - manualScrollAtRef.current < MANUAL_SCROLL_TIMEOUT_MS;
     if (!contentRef.current || (pausesOnManualScroll && isUserScrolling)) return;
 
     target.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const viewport = { top: scrollOffsetRef.current, height: viewportHeight };
+      const viewport = { top: scrollOffsetRef.current, height: viewportHeightRef.current };
       const offset = calculateRevealOffset({ top, height }, viewport);
       if (offset === null) return;
       automaticScrollAtRef.current = Date.now();
       scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
     });
+  };
+
+  const keepInView: KeepInView = (target, pausesOnManualScroll) => {
+    const scrollToTarget = (): void => scrollIntoView(target, pausesOnManualScroll);
+    scrollToTarget();
+    resizeListenersRef.current.add(scrollToTarget);
+    return () => void resizeListenersRef.current.delete(scrollToTarget);
+  };
+
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height === viewportHeightRef.current) return;
+    viewportHeightRef.current = layout.height;
+    for (const listener of resizeListenersRef.current) listener();
   };
 
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
@@ -59,14 +74,14 @@ export function AutoScrollView({ children, ...scrollViewProps }: ScrollViewProps
       tabIndex={0}
       scrollEventThrottle={50}
       contentContainerStyle={styles.content}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onLayout={handleLayout}
       onScroll={handleScroll}
       onScrollBeginDrag={() => (isDraggingRef.current = true)}
       onScrollEndDrag={() => (isDraggingRef.current = false)}
       {...scrollViewProps}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
       </View>
     </ScrollView>
   );
@@ -84,12 +99,13 @@ export function ScrollTarget({
   pausesOnManualScroll = false,
   ...viewProps
 }: TargetProps): ReactElement {
-  const scrollIntoView = use(ScrollIntoViewContext);
+  const keepInView = use(KeepInViewContext);
   const targetRef = useRef<View>(null);
 
   useEffect(() => {
-    if (isActive && targetRef.current) scrollIntoView?.(targetRef.current, pausesOnManualScroll);
-  }, [isActive, pausesOnManualScroll, scrollIntoView]);
+    if (!isActive || !targetRef.current) return;
+    return keepInView?.(targetRef.current, pausesOnManualScroll);
+  }, [isActive, pausesOnManualScroll, keepInView]);
 
   return <View ref={targetRef} collapsable={false} {...viewProps} />;
 }
