@@ -1,4 +1,5 @@
 import { catalog } from "@/src/data/catalog";
+import { getPunctuatedText } from "@/src/domain/words";
 import { enterText, openList, openTab, pressButtons, pressRole } from "@/test/actions";
 import { START_TIME } from "@/test/clock";
 import { getHeading, getLabels, getPageTitle, getText, t } from "@/test/queries";
@@ -18,7 +19,7 @@ async function openIndex(options) {
 const getRowLabels = () => getLabels("button", /^\d+\. /);
 const getRowNumbers = () => getRowLabels().map((label) => parseInt(label, 10));
 
-test("a row shows the number, title, status and Arabic text", async () => {
+test("a row shows the number, title, status and opening Arabic words", async () => {
   await openIndex({ catalog: SHORT_CATALOG, progress: PROGRESS });
 
   expect(getRowLabels()).toEqual([
@@ -27,7 +28,8 @@ test("a row shows the number, title, status and Arabic text", async () => {
     `3. ${getTitle(3)}, Mémorisée`,
     `4. ${getTitle(4)}, Nouvelle`,
   ]);
-  expect(getText(getSupplication(2).text_ar)).toBeOnTheScreen();
+  const firstPhrase = getSupplication(2).phrases[0].words.map(getPunctuatedText).join(" ");
+  expect(getText(new RegExp(`^${firstPhrase}`))).toBeOnTheScreen();
 });
 
 test("shows the memorized count", async () => {

@@ -1,23 +1,31 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { StarBadge } from "@/src/components/ui/StarBadge";
-import { useIsTextLarge } from "@/src/hooks/useFontScale";
+import { getOpeningText } from "@/src/domain/openingText";
+import { useFontScale, useIsTextLarge } from "@/src/hooks/useFontScale";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { formatNumberedTitle } from "@/src/i18n/format";
+import { COLUMN } from "@/src/theme/layout";
+import { AMIRI_MAX_SCALE } from "@/src/theme/typography";
 import type { Supplication } from "@/src/types/catalog";
 
 type Props = { supplication: Supplication; titleAccessory?: ReactNode };
 
-/** More than fill one line on a tablet. Shaping the rest of the text would be wasted. */
-const FIRST_LINE_WORD_COUNT = 16;
+const ARABIC_FONT_SIZE = 19;
+/** A little above Amiri's mean advance, so that the estimated line seldom overflows. */
+const CHARACTER_WIDTH_EM = 0.38;
+/** The margins, the padding and the badge of a row in the Index. */
+const ROW_INSET = 122;
 
 /** A supplication's number, title and first line of Arabic. */
 export function SupplicationRow({ supplication, titleAccessory }: Props): ReactElement {
   const { language } = useTranslation();
   const isTextLarge = useIsTextLarge();
+  const lineWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - ROW_INSET;
+  const characterWidth = ARABIC_FONT_SIZE * useFontScale(AMIRI_MAX_SCALE) * CHARACTER_WIDTH_EM;
   return (
     <View style={styles.row}>
       {!isTextLarge && <StarBadge supplication={supplication} />}
@@ -30,8 +38,8 @@ export function SupplicationRow({ supplication, titleAccessory }: Props): ReactE
           </AppText>
           {titleAccessory}
         </View>
-        <ArabicText fontSize={19} numberOfLines={1} isStartAligned>
-          {supplication.text_ar.split(" ", FIRST_LINE_WORD_COUNT).join(" ")}
+        <ArabicText fontSize={ARABIC_FONT_SIZE} numberOfLines={1} isStartAligned>
+          {getOpeningText(supplication.phrases, lineWidth / characterWidth)}
         </ArabicText>
       </View>
     </View>
