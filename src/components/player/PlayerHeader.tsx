@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
+import { Deferred } from "@/src/components/ui/Deferred";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { StarPattern } from "@/src/components/ui/Star";
 import { StarBadge } from "@/src/components/ui/StarBadge";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useIsWindowShort } from "@/src/hooks/useIsWindowShort";
 import { useTrackKind } from "@/src/hooks/usePlayback";
 import { useQueuePosition } from "@/src/hooks/useQueuePosition";
 import { useServices } from "@/src/hooks/useServices";
@@ -20,18 +22,39 @@ type Props = { supplication: Supplication };
 
 const TRACK_KINDS = ["recitation", "explanation"] as const;
 const TOP_BAR_HEIGHT = 68;
-/** In a shorter window the badge would push the text out of view. */
-const MIN_BADGE_WINDOW_HEIGHT = 700;
 
-export function PlayerTopBar({ supplication }: Props): ReactElement {
-  const navigation = useAppNavigation();
+function TrackSelector({ supplication }: Props): ReactElement {
   const { playback } = useServices();
   const { t } = useTranslation();
   const trackKind = useTrackKind();
+  return (
+    <View style={styles.selector}>
+      <SegmentedControl
+        label={t("trackSelector")}
+        values={TRACK_KINDS}
+        selectedValue={trackKind}
+        disabledValue={supplication.explanation_audio_url === null ? "explanation" : undefined}
+        getLabel={(value) => t(`track_${value}`)}
+        onChange={(value) => playback.selectTrack(supplication.id, value)}
+        segmentColors={{
+          track: HEADER_COLORS.recessed,
+          text: HEADER_COLORS.text,
+          selected: HEADER_COLORS.text,
+          selectedText: TOPIC_COLORS[supplication.topic].headerBackground,
+        }}
+      />
+    </View>
+  );
+}
 
+export function PlayerTopBar({ supplication }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const { t } = useTranslation();
   return (
     <View style={styles.topBar}>
-      <StarPattern />
+      <Deferred>
+        <StarPattern />
+      </Deferred>
       <IconButton
         icon="expand-more"
         iconSize={28}
@@ -39,23 +62,10 @@ export function PlayerTopBar({ supplication }: Props): ReactElement {
         color={HEADER_COLORS.text}
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.selector}>
-        <SegmentedControl
-          label={t("trackSelector")}
-          values={TRACK_KINDS}
-          selectedValue={trackKind}
-          disabledValue={supplication.explanation_audio_url === null ? "explanation" : undefined}
-          getLabel={(value) => t(`track_${value}`)}
-          onChange={(value) => playback.selectTrack(supplication.id, value)}
-          segmentColors={{
-            track: HEADER_COLORS.recessed,
-            text: HEADER_COLORS.text,
-            selected: HEADER_COLORS.text,
-            selectedText: TOPIC_COLORS[supplication.topic].headerBackground,
-          }}
-        />
-      </View>
-      <View style={styles.spacer} />
+      <Deferred>
+        <TrackSelector supplication={supplication} />
+        <View style={styles.spacer} />
+      </Deferred>
     </View>
   );
 }
@@ -65,7 +75,7 @@ export function TrackHeading({ supplication }: Props): ReactElement {
   const { t, language } = translation;
   const trackKind = useTrackKind();
   const { listName } = useQueuePosition(supplication.id);
-  const hasRoomForBadge = useWindowDimensions().height >= MIN_BADGE_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const subtitle =
     trackKind === "explanation"
       ? joinDetails(formatExplanationCredit(supplication, translation), t("inArabic"))
@@ -79,7 +89,7 @@ export function TrackHeading({ supplication }: Props): ReactElement {
           {t("explanationNone")}
         </AppText>
       )}
-      {hasRoomForBadge && (
+      {!isWindowShort && (
         <View style={styles.badge}>
           <StarBadge supplication={supplication} size={76} isOnHeader />
         </View>

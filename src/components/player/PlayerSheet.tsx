@@ -5,10 +5,12 @@ import { RecitedPhrases } from "@/src/components/text/RecitedText";
 import { AutoScrollView } from "@/src/components/ui/AutoScrollView";
 import { Deferred } from "@/src/components/ui/Deferred";
 import { Sheet } from "@/src/components/ui/Sheet";
-import { usePlayerSupplication } from "@/src/hooks/usePlayback";
+import { useIsWindowShort } from "@/src/hooks/useIsWindowShort";
+import { usePlayback, usePlayerSupplication } from "@/src/hooks/usePlayback";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { HEADER_COLORS, TOPIC_COLORS } from "@/src/theme/colors";
 import { SCREEN_MARGIN } from "@/src/theme/layout";
+import type { Supplication } from "@/src/types/catalog";
 
 import { ExplanationNotice } from "./ExplanationNotice";
 import { PlaybackOptions } from "./PlaybackOptions";
@@ -18,12 +20,32 @@ import { TransportControls } from "./TransportControls";
 
 const HIGHLIGHT = { container: HEADER_COLORS.recessed, accent: HEADER_COLORS.gold };
 
+type ControlsProps = { supplication: Supplication; backgroundColor: string };
+
+function PlayerControls({ supplication, backgroundColor }: ControlsProps): ReactElement {
+  const isWindowShort = useIsWindowShort();
+  const hasFailed = usePlayback(({ explanationStatus }) =>
+    ["offline", "error"].includes(explanationStatus),
+  );
+  return (
+    <>
+      <ExplanationNotice supplicationId={supplication.id} />
+      <View style={{ direction: "ltr" }}>
+        <SeekBar key={supplication.id} supplication={supplication} />
+        <TransportControls backgroundColor={backgroundColor} />
+      </View>
+      {/* A short window has room for the text and only one of the notice and the options. */}
+      {!(isWindowShort && hasFailed) && <PlaybackOptions backgroundColor={backgroundColor} />}
+    </>
+  );
+}
+
 export function PlayerSheet(): ReactElement {
   const { t } = useTranslation();
   const supplication = usePlayerSupplication();
   const backgroundColor = TOPIC_COLORS[supplication.topic].headerBackground;
 
-  // The sheet starts to slide in with only its top bar, and the rest mounts during the slide.
+  // The sheet starts to slide in with only its close button, and the rest mounts during the slide.
   return (
     <Sheet
       label={t("player")}
@@ -31,18 +53,17 @@ export function PlayerSheet(): ReactElement {
       backgroundColor={backgroundColor}
       footer={
         <Deferred>
-          <ExplanationNotice supplicationId={supplication.id} />
-          <View style={{ direction: "ltr" }}>
-            <SeekBar key={supplication.id} supplication={supplication} />
-            <TransportControls backgroundColor={backgroundColor} />
-          </View>
-          <PlaybackOptions backgroundColor={backgroundColor} />
+          <PlayerControls supplication={supplication} backgroundColor={backgroundColor} />
         </Deferred>
       }
     >
       <PlayerTopBar supplication={supplication} />
       <Deferred>
-        <AutoScrollView key={supplication.id} alwaysBounceVertical={false}>
+        <AutoScrollView
+          key={supplication.id}
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+        >
           <TrackHeading supplication={supplication} />
           <View style={styles.text}>
             <RecitedPhrases
@@ -58,6 +79,8 @@ export function PlayerSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The line shows that a cut row of text continues below.
+  scrollView: { borderBottomWidth: 1, borderColor: HEADER_COLORS.raised },
   text: {
     flexGrow: 1,
     justifyContent: "center",

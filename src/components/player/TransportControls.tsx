@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
+import { useIsWindowShort } from "@/src/hooks/useIsWindowShort";
 import { useServices } from "@/src/hooks/useServices";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { HEADER_COLORS } from "@/src/theme/colors";
@@ -20,6 +21,7 @@ function TransportButton(props: ButtonProps): ReactElement {
 export function TransportControls({ backgroundColor }: { backgroundColor: string }): ReactElement {
   const { playback } = useServices();
   const { t } = useTranslation();
+  const isWindowShort = useIsWindowShort();
   return (
     <View style={styles.row}>
       <TransportButton
@@ -32,7 +34,7 @@ export function TransportControls({ backgroundColor }: { backgroundColor: string
         label={t("skipBack")}
         onPress={() => playback.skipBy(-SKIP_MS)}
       />
-      <PlayPauseButton size={76} iconColor={backgroundColor} />
+      <PlayPauseButton size={isWindowShort ? 56 : 76} iconColor={backgroundColor} />
       <TransportButton
         icon="forward-10"
         label={t("skipForward")}

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from "react-native";
+
+/** Below this height, a badge or an optional control would push the text out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+export function useIsWindowShort(): boolean {
+  return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+}
