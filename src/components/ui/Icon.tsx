@@ -20,6 +20,7 @@ const MIRRORED_ICONS: ReadonlySet<IconName> = new Set([
   "chevron-right",
   "format-list-bulleted",
   "playlist-add",
+  "playlist-remove",
   "record-voice-over",
   "undo",
 ]);
