@@ -9,6 +9,7 @@ import { useStore } from "zustand";
 
 import { FailureScreen } from "@/src/components/startup/FailureScreen";
 import { RootView } from "@/src/components/startup/RootView";
+import { TextSizesProvider } from "@/src/components/startup/TextSizesProvider";
 import { ICON_FONT } from "@/src/components/ui/Icon";
 import { ServicesContext } from "@/src/hooks/useServices";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
@@ -53,7 +54,9 @@ function StartedApp({ services }: { services: AppServices }): ReactElement {
       >
         <ServicesContext value={services}>
           <QueryClientProvider client={services.queryClient}>
-            <RootNavigator />
+            <TextSizesProvider>
+              <RootNavigator />
+            </TextSizesProvider>
           </QueryClientProvider>
         </ServicesContext>
       </ErrorBoundary>

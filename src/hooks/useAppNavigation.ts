@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
-import type { ListsStackParams, RootStackParams } from "@/src/types/navigation";
+import type { ListsStackParams, RootStackParams, TabParams } from "@/src/types/navigation";
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,
@@ -17,5 +17,10 @@ export type ListsScreenProps<Name extends keyof ListsStackParams> = NativeStackS
 >;
 
 export function useAppNavigation(): NativeStackNavigationProp<RootStackParams> {
+  return useNavigation();
+}
+
+/** For a screen inside the tabs. Going through the root stack would render the navigators twice. */
+export function useTabNavigation(): NavigationProp<TabParams> {
   return useNavigation();
 }

@@ -38,6 +38,11 @@ const DARK_COLORS: Colors = {
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+/** The outline of a hidden word: `textMuted` at 70% opacity. */
+export function getMaskBorderColor({ textMuted }: Colors): string {
+  return `${textMuted}B3`;
+}
+
 /** A background and the text color that is readable on it. */
 export type Tint = { container: string; accent: string };
 

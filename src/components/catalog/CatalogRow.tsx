@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { SupplicationRow } from "@/src/components/text/SupplicationRow";
 import { ChipLabel } from "@/src/components/ui/Chip";
 import { Touchable } from "@/src/components/ui/Touchable";
-import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useTabNavigation } from "@/src/hooks/useAppNavigation";
 import { useServices } from "@/src/hooks/useServices";
 import { useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
@@ -20,7 +20,7 @@ const STATUS_APPEARANCE = {
 } as const;
 
 export function CatalogRow({ supplication, status }: Props): ReactElement {
-  const navigation = useAppNavigation();
+  const navigation = useTabNavigation();
   const { playback } = useServices();
   const { t, language } = useTranslation();
   const { tone, icon } = STATUS_APPEARANCE[status];
@@ -29,7 +29,7 @@ export function CatalogRow({ supplication, status }: Props): ReactElement {
 
   const openInReader = (): void => {
     playback.openInCatalog(supplication.id);
-    navigation.navigate("Tabs", { screen: "Reader" });
+    navigation.navigate("Reader");
   };
 
   return (

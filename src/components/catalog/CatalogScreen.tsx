@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
@@ -28,6 +28,8 @@ export function CatalogScreen(): ReactElement {
   const memorizedIds = new Set(useMemorizedIds());
   const dueIds = new Set(useDueIds());
   const searchResults = useSearchResults(query);
+  // The chip responds before the rows do.
+  const appliedFilter = useDeferredValue(filter);
 
   const getStatus = ({ id }: Supplication): ProgressStatus => {
     if (dueIds.has(id)) return "due";
@@ -67,13 +69,15 @@ export function CatalogScreen(): ReactElement {
         </ScrollView>
       </View>
       <SupplicationList
-        supplications={searchResults.filter((result) => matchesFilter(getStatus(result), filter))}
+        supplications={searchResults.filter((result) =>
+          matchesFilter(getStatus(result), appliedFilter),
+        )}
         renderRow={(supplication) => (
           <CatalogRow supplication={supplication} status={getStatus(supplication)} />
         )}
         emptyState={
           <CatalogEmptyState
-            filter={filter}
+            filter={appliedFilter}
             searchResultCount={searchResults.length}
             onClearQuery={() => setQuery("")}
             onClearFilter={() => setFilter("all")}

@@ -36,7 +36,8 @@ export function SupplicationList({ supplications, renderRow, emptyState }: Props
   return (
     <FlatList
       data={supplications}
-      keyExtractor={(supplication) => String(supplication.id)}
+      // Rows hold no state, so a new result reuses the views of the row at its index.
+      keyExtractor={(_supplication, index) => String(index)}
       renderItem={({ item, index }) => (
         <CardCell isFirst={index === 0} isLast={index === supplications.length - 1}>
           {renderRow(item)}
@@ -45,7 +46,7 @@ export function SupplicationList({ supplications, renderRow, emptyState }: Props
       ListEmptyComponent={emptyState}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -11,7 +11,7 @@ import { TaskLayout } from "@/src/components/ui/TaskLayout";
 import { getItemAt } from "@/src/domain/getItemAt";
 import { getPunctuatedText } from "@/src/domain/words";
 import { useLessonAids } from "@/src/hooks/useLessonAids";
-import { useSetting } from "@/src/hooks/useSetting";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Supplication } from "@/src/types/catalog";
@@ -37,7 +37,7 @@ export function ListenStep({
   const { showsTransliteration, showsTranslation } = useLessonAids();
   const colors = useColors();
   const tint = useTopicTint(supplication.topic);
-  const previousFontSize = Math.round(useSetting("ar_font_pt") * PREVIOUS_PHRASE_SIZE_RATIO);
+  const previousFontSize = Math.round(useTextSizes().ar_font_pt * PREVIOUS_PHRASE_SIZE_RATIO);
   const phrase = getItemAt(supplication.phrases, phraseIndex);
   const previousPhrase = supplication.phrases[phraseIndex - 1];
 

@@ -4,11 +4,16 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SupplicationRow } from "@/src/components/text/SupplicationRow";
 import { Button } from "@/src/components/ui/Button";
 import { ChipLabel } from "@/src/components/ui/Chip";
+import { Deferred } from "@/src/components/ui/Deferred";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { MessageBar } from "@/src/components/ui/MessageBar";
 import { TopBar } from "@/src/components/ui/TopBar";
-import { type ListsScreenProps, useAppNavigation } from "@/src/hooks/useAppNavigation";
+import {
+  type ListsScreenProps,
+  useAppNavigation,
+  useTabNavigation,
+} from "@/src/hooks/useAppNavigation";
 import { useListActions } from "@/src/hooks/useListActions";
 import { useList } from "@/src/hooks/useLists";
 import { usePlayback } from "@/src/hooks/usePlayback";
@@ -35,6 +40,7 @@ function PlayingMark({ supplicationId }: { supplicationId: number }): ReactEleme
 
 function ListItems({ list }: { list: UserList }): ReactElement {
   const navigation = useAppNavigation();
+  const tabNavigation = useTabNavigation();
   const { getSupplication, playback } = useServices();
   const { t, language } = useTranslation();
   const { reorderItems } = useListActions();
@@ -53,7 +59,7 @@ function ListItems({ list }: { list: UserList }): ReactElement {
       onPress: () => {
         playback.openList(list);
         playback.showPage(supplicationId);
-        navigation.navigate("Tabs", { screen: "Reader" });
+        tabNavigation.navigate("Reader");
       },
       onPressOptions: () =>
         navigation.navigate("ListItemOptions", { listId: list.id, supplicationId }),
@@ -120,7 +126,9 @@ export function ListDetailScreen({
           onPress={() => navigation.navigate("DeleteList", { listId })}
         />
       </TopBar>
-      <ListItems list={list} />
+      <Deferred>
+        <ListItems list={list} />
+      </Deferred>
       <MessageBar />
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/ui/AppText";
 import { Button } from "@/src/components/ui/Button";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
-import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useTabNavigation } from "@/src/hooks/useAppNavigation";
 import { useServices } from "@/src/hooks/useServices";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
@@ -15,7 +15,7 @@ import { SCREEN_MARGIN } from "@/src/theme/layout";
 import type { UserList } from "@/src/types/models";
 
 export function ListHeader({ list }: { list: UserList }): ReactElement {
-  const navigation = useAppNavigation();
+  const navigation = useTabNavigation();
   const { getSupplication, playback } = useServices();
   const translation = useTranslation();
   const { t } = translation;
@@ -29,7 +29,7 @@ export function ListHeader({ list }: { list: UserList }): ReactElement {
 
   const readList = (): void => {
     playback.openList(list);
-    navigation.navigate("Tabs", { screen: "Reader" });
+    navigation.navigate("Reader");
   };
 
   return (

@@ -49,7 +49,7 @@ export function ReorderableList<Item>({
       ListFooterComponent={footer}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={styles.content}

@@ -6,7 +6,7 @@ import { ArabicText } from "@/src/components/ui/ArabicText";
 import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
 import type { Gap } from "@/src/domain/gapQuestion";
 import { useFontScale } from "@/src/hooks/useFontScale";
-import { useSetting } from "@/src/hooks/useSetting";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 import { useColors, useTints } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Tint } from "@/src/theme/colors";
@@ -19,7 +19,7 @@ const BLANK_WIDTH_EM = 2.6;
 function Blank({ word, currentTint }: { word: Word; currentTint?: Tint }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const fontSize = useSetting("ar_font_pt");
+  const fontSize = useTextSizes().ar_font_pt;
   const em = fontSize * useFontScale(AMIRI_MAX_SCALE);
   return (
     <View style={[styles.blankRow, { minHeight: Math.ceil(em * AMIRI_LINE_HEIGHT_RATIO) }]}>

@@ -13,7 +13,7 @@ import { Section } from "@/src/components/ui/Section";
 import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { TabScreen } from "@/src/components/ui/TabScreen";
 import { shuffleItems } from "@/src/domain/arrays";
-import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useAppNavigation, useTabNavigation } from "@/src/hooks/useAppNavigation";
 import { useLists } from "@/src/hooks/useLists";
 import { useDueIds, useMemorizedIds } from "@/src/hooks/useProgress";
 import { useServices } from "@/src/hooks/useServices";
@@ -33,7 +33,7 @@ const SCOPE_ICONS = { memorized: "check-circle", due: "history", list: "bookmark
 const MODES = ["recall", "gaps"] as const;
 
 function EmptyScopeActions(): ReactElement {
-  const navigation = useAppNavigation();
+  const navigation = useTabNavigation();
   const { t } = useTranslation();
   const tints = useTints();
   return (
@@ -44,7 +44,7 @@ function EmptyScopeActions(): ReactElement {
           variant="secondary"
           icon="menu-book"
           label={t("read")}
-          onPress={() => navigation.navigate("Tabs", { screen: "Reader" })}
+          onPress={() => navigation.navigate("Reader")}
         />
         <Button label={t("start")} disabled />
       </ButtonRow>
@@ -59,13 +59,11 @@ export function QuizSetupScreen({ route }: BottomTabScreenProps<TabParams, "Quiz
   const tints = useTints();
   const [scope, setScope] = useState<QuizScope>("memorized");
   const [mode, setMode] = useState<QuizMode>("recall");
+  const memorizedIds = useMemorizedIds();
+  const dueIds = useDueIds();
   const lists = useLists();
   const list = lists.find(({ id }) => id === route.params?.listId) ?? lists[0];
-  const idsByScope = {
-    memorized: useMemorizedIds(),
-    due: useDueIds(),
-    list: list?.supplicationIds ?? [],
-  };
+  const idsByScope = { memorized: memorizedIds, due: dueIds, list: list?.supplicationIds ?? [] };
   const isScopeEmpty = idsByScope[scope].length === 0;
 
   const getSubtitle = (value: QuizScope): string => {

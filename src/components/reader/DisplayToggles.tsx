@@ -2,27 +2,31 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/src/components/ui/Chip";
+import type { ReadingOptions } from "@/src/hooks/useReadingOptions";
 import { useServices } from "@/src/hooks/useServices";
-import { useSetting } from "@/src/hooks/useSetting";
 import { useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Topic } from "@/src/types/catalog";
 
-type ToggleProps = {
-  settingKey: "show_transliteration" | "show_translation" | "show_phrases";
-  label: string;
-  topic: Topic;
-};
+type Props = { topic: Topic; options: ReadingOptions };
 
-function DisplayToggle({ settingKey, label, topic }: ToggleProps): ReactElement {
+const TOGGLES = [
+  { settingKey: "show_transliteration", labelKey: "transliteration" },
+  { settingKey: "show_translation", labelKey: "translation" },
+  { settingKey: "show_phrases", labelKey: "byPhrase" },
+] as const;
+
+type ToggleProps = (typeof TOGGLES)[number] & { topic: Topic; isOn: boolean };
+
+function DisplayToggle({ settingKey, labelKey, topic, isOn }: ToggleProps): ReactElement {
   const { settingsStore } = useServices();
+  const { t } = useTranslation();
   const tint = useTopicTint(topic);
-  const isOn = useSetting(settingKey);
   return (
     <Chip
       role="switch"
       aria-checked={isOn}
-      label={label}
+      label={t(labelKey)}
       icon={isOn ? "check" : undefined}
       tint={isOn ? tint : undefined}
       onPress={() => settingsStore.updateSettings({ [settingKey]: !isOn })}
@@ -30,13 +34,17 @@ function DisplayToggle({ settingKey, label, topic }: ToggleProps): ReactElement 
   );
 }
 
-export function DisplayToggles({ topic }: { topic: Topic }): ReactElement {
-  const { t } = useTranslation();
+export function DisplayToggles({ topic, options }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <DisplayToggle settingKey="show_transliteration" label={t("transliteration")} topic={topic} />
-      <DisplayToggle settingKey="show_translation" label={t("translation")} topic={topic} />
-      <DisplayToggle settingKey="show_phrases" label={t("byPhrase")} topic={topic} />
+      {TOGGLES.map((toggle) => (
+        <DisplayToggle
+          key={toggle.settingKey}
+          {...toggle}
+          topic={topic}
+          isOn={options[toggle.settingKey]}
+        />
+      ))}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { TouchableRow } from "@/src/components/ui/Row";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useServices } from "@/src/hooks/useServices";
-import { useSetting } from "@/src/hooks/useSetting";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import type { Supplication } from "@/src/types/catalog";
@@ -27,7 +27,7 @@ function ExplanationBody({ supplication }: Props): ReactElement {
   const { t, language } = useTranslation();
   const colors = useColors();
   const tint = useTopicTint(supplication.topic);
-  const termFontSize = Math.round(useSetting("content_font_pt") * TERM_SIZE_RATIO);
+  const termFontSize = Math.round(useTextSizes().content_font_pt * TERM_SIZE_RATIO);
 
   const playExplanation = (): void => {
     playback.selectTrack(supplication.id, "explanation");

@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AutoScrollView } from "@/src/components/ui/AutoScrollView";
 import { Card } from "@/src/components/ui/Card";
 import { Divider } from "@/src/components/ui/Divider";
-import { getWords } from "@/src/domain/words";
+import { getWords, MAX_SHORT_TEXT_WORDS } from "@/src/domain/words";
+import type { ReadingOptions } from "@/src/hooks/useReadingOptions";
 import { PADDED_COLUMN } from "@/src/theme/layout";
 import type { Supplication } from "@/src/types/catalog";
 
@@ -12,16 +13,16 @@ import { DisplayToggles } from "./DisplayToggles";
 import { ExplanationCard } from "./ExplanationCard";
 import { ReaderActions } from "./ReaderActions";
 import { PinnedHeader, TitleHeader } from "./ReaderHeader";
-import { SupplicationCard } from "./SupplicationCard";
 import { WholeTextAids } from "./ReadingAids";
+import { SupplicationCard } from "./SupplicationCard";
 
-/** Below a text with more words the controls would be out of view, so they precede it. */
-const MAX_SHORT_ENTRY_WORDS = 20;
+type Props = { supplication: Supplication; options: ReadingOptions };
 
-export function ReaderPage({ supplication }: { supplication: Supplication }): ReactElement {
-  const isLong = getWords(supplication.phrases).length > MAX_SHORT_ENTRY_WORDS;
+export function ReaderPage({ supplication, options }: Props): ReactElement {
+  // Below a long text the controls would be out of view, so they precede it.
+  const isLong = getWords(supplication.phrases).length > MAX_SHORT_TEXT_WORDS;
   const actions = <ReaderActions supplication={supplication} />;
-  const toggles = <DisplayToggles topic={supplication.topic} />;
+  const toggles = <DisplayToggles topic={supplication.topic} options={options} />;
 
   return (
     <>
@@ -33,18 +34,18 @@ export function ReaderPage({ supplication }: { supplication: Supplication }): Re
             <>
               <Card>{actions}</Card>
               {toggles}
-              <SupplicationCard supplication={supplication} />
+              <SupplicationCard supplication={supplication} options={options} />
             </>
           ) : (
             <>
-              <SupplicationCard supplication={supplication}>
+              <SupplicationCard supplication={supplication} options={options}>
                 <Divider />
                 {actions}
               </SupplicationCard>
               {toggles}
             </>
           )}
-          <WholeTextAids supplication={supplication} />
+          <WholeTextAids supplication={supplication} options={options} />
           <ExplanationCard supplication={supplication} />
         </View>
       </AutoScrollView>

@@ -3,10 +3,28 @@ import { StyleSheet, View } from "react-native";
 
 import { usePagerSync } from "@/src/hooks/usePagerSync";
 import { usePlayback } from "@/src/hooks/usePlayback";
+import { useReadingOptions } from "@/src/hooks/useReadingOptions";
 import { useServices } from "@/src/hooks/useServices";
 import { useTranslation } from "@/src/hooks/useTranslation";
 
 import { ReaderPage } from "./ReaderPage";
+
+type PageProps = { supplicationId: number; isVisible: boolean };
+
+function MountedPage({ supplicationId, isVisible }: PageProps): ReactElement {
+  const { getSupplication } = useServices();
+  const options = useReadingOptions();
+  // A toggle does not wait for the neighbors to follow it.
+  const deferredOptions = useDeferredValue(options);
+  return (
+    <View aria-hidden={!isVisible} style={styles.fill}>
+      <ReaderPage
+        supplication={getSupplication(supplicationId)}
+        options={isVisible ? options : deferredOptions}
+      />
+    </View>
+  );
+}
 
 type SlotProps = {
   supplicationId: number;
@@ -16,7 +34,6 @@ type SlotProps = {
 
 /** The pager mounts all its children, so a slot is empty unless it is visible or a neighbor. */
 function PageSlot({ supplicationId, previousId, nextId }: SlotProps): ReactElement | null {
-  const { getSupplication } = useServices();
   const proximity = usePlayback(({ visibleId }) => {
     if (visibleId === supplicationId) return "visible";
     return visibleId === previousId || visibleId === nextId ? "neighbor" : "distant";
@@ -26,11 +43,7 @@ function PageSlot({ supplicationId, previousId, nextId }: SlotProps): ReactEleme
   const isNearby = useDeferredValue(proximity !== "distant", false);
 
   if (!isVisible && !isNearby) return null;
-  return (
-    <View aria-hidden={!isVisible} style={styles.fill}>
-      <ReaderPage supplication={getSupplication(supplicationId)} />
-    </View>
-  );
+  return <MountedPage supplicationId={supplicationId} isVisible={isVisible} />;
 }
 
 export function ReaderPager({

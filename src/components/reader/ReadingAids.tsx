@@ -6,8 +6,8 @@ import { ContentText } from "@/src/components/ui/ContentText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { getItemAt } from "@/src/domain/getItemAt";
+import type { ReadingOptions } from "@/src/hooks/useReadingOptions";
 import { useServices } from "@/src/hooks/useServices";
-import { useSetting } from "@/src/hooks/useSetting";
 import { useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { TOUCH_TARGET } from "@/src/theme/layout";
@@ -16,21 +16,20 @@ import type { Phrase, Supplication, Topic } from "@/src/types/catalog";
 type AidsProps = {
   text: Pick<Phrase, "transliteration" | "translation_fr">;
   topic: Topic;
+  options: ReadingOptions;
   isCentered?: boolean;
 };
 
 /** The transcription and the translation of `text`, each if it is turned on. */
-function ReadingAids({ text, topic, isCentered }: AidsProps): ReactElement {
-  const showsTransliteration = useSetting("show_transliteration");
-  const showsTranslation = useSetting("show_translation");
+function ReadingAids({ text, topic, options, isCentered }: AidsProps): ReactElement {
   return (
     <>
-      {showsTransliteration && (
+      {options.show_transliteration && (
         <Transliteration topic={topic} isCentered={isCentered}>
           {text.transliteration}
         </Transliteration>
       )}
-      {showsTranslation && (
+      {options.show_translation && (
         <ContentText language="fr" isCentered={isCentered}>
           {text.translation_fr}
         </ContentText>
@@ -39,33 +38,29 @@ function ReadingAids({ text, topic, isCentered }: AidsProps): ReactElement {
   );
 }
 
-function useHasReadingAids(): boolean {
-  const showsTransliteration = useSetting("show_transliteration");
-  return useSetting("show_translation") || showsTransliteration;
+function isAnyAidShown(options: ReadingOptions): boolean {
+  return options.show_transliteration || options.show_translation;
 }
 
-export function WholeTextAids({
-  supplication,
-}: {
-  supplication: Supplication;
-}): ReactElement | null {
-  const showsPhrases = useSetting("show_phrases");
-  if (!useHasReadingAids() || showsPhrases) return null;
+type Props = { supplication: Supplication; options: ReadingOptions };
+
+export function WholeTextAids({ supplication, options }: Props): ReactElement | null {
+  if (!isAnyAidShown(options) || options.show_phrases) return null;
   return (
     <View style={styles.wholeText}>
-      <ReadingAids text={supplication} topic={supplication.topic} />
+      <ReadingAids text={supplication} topic={supplication.topic} options={options} />
     </View>
   );
 }
 
-type PhraseProps = { supplication: Supplication; phraseIndex: number };
+type PhraseProps = Props & { phraseIndex: number };
 
 /** A tap plays the recitation from the phrase. */
-export function PhraseAids({ supplication, phraseIndex }: PhraseProps): ReactElement {
+export function PhraseAids({ supplication, phraseIndex, options }: PhraseProps): ReactElement {
   const { playback } = useServices();
   const { t } = useTranslation();
   const { accent } = useTopicTint(supplication.topic);
-  const hasReadingAids = useHasReadingAids();
+  const hasReadingAids = isAnyAidShown(options);
   return (
     <Touchable
       aria-label={hasReadingAids ? undefined : t("playFromPhrase")}
@@ -77,6 +72,7 @@ export function PhraseAids({ supplication, phraseIndex }: PhraseProps): ReactEle
         <ReadingAids
           text={getItemAt(supplication.phrases, phraseIndex)}
           topic={supplication.topic}
+          options={options}
           isCentered
         />
       ) : (

@@ -6,7 +6,7 @@ import { AppText } from "@/src/components/ui/AppText";
 import { Card } from "@/src/components/ui/Card";
 import { Divider } from "@/src/components/ui/Divider";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
-import { useSetting } from "@/src/hooks/useSetting";
+import type { ReadingOptions } from "@/src/hooks/useReadingOptions";
 import { useColors, useTopicTint } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { formatSource, preventHyphenBreaks } from "@/src/i18n/format";
@@ -15,13 +15,12 @@ import type { Supplication } from "@/src/types/catalog";
 import { PhraseAids } from "./ReadingAids";
 
 /** `children` follow the source line. */
-type Props = PropsWithChildren<{ supplication: Supplication }>;
+type Props = PropsWithChildren<{ supplication: Supplication; options: ReadingOptions }>;
 
-export function SupplicationCard({ supplication, children }: Props): ReactElement {
+export function SupplicationCard({ supplication, options, children }: Props): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const translation = useTranslation();
-  const showsPhrases = useSetting("show_phrases");
   const textProps = {
     supplication,
     highlight: useTopicTint(supplication.topic),
@@ -32,7 +31,7 @@ export function SupplicationCard({ supplication, children }: Props): ReactElemen
   return (
     <Card>
       <View style={styles.text}>
-        {showsPhrases ? (
+        {options.show_phrases ? (
           supplication.phrases.map((phrase, phraseIndex) => (
             <Fragment key={phraseIndex}>
               {phraseIndex > 0 && (
@@ -41,7 +40,7 @@ export function SupplicationCard({ supplication, children }: Props): ReactElemen
                 </View>
               )}
               <RecitedParagraph {...textProps} phrases={[phrase]} />
-              <PhraseAids supplication={supplication} phraseIndex={phraseIndex} />
+              <PhraseAids supplication={supplication} phraseIndex={phraseIndex} options={options} />
             </Fragment>
           ))
         ) : (

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { Chip } from "@/src/components/ui/Chip";
 import { ContentText } from "@/src/components/ui/ContentText";
 import { useFontScale } from "@/src/hooks/useFontScale";
-import { useSetting } from "@/src/hooks/useSetting";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 import { useColors } from "@/src/hooks/useTheme";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
@@ -20,7 +20,7 @@ const MAX_HEIGHT_FRACTION = 0.22;
 /** Returns the number of lines to collapse `text` to, or undefined if it is short. */
 function useCollapsedLineCount(text: string): number | undefined {
   const { width, height } = useWindowDimensions();
-  const em = useSetting("content_font_pt") * useFontScale(TEXT_VARIANTS.body.maxScale);
+  const em = useTextSizes().content_font_pt * useFontScale(TEXT_VARIANTS.body.maxScale);
   const fittingLineCount = Math.floor(
     (height * MAX_HEIGHT_FRACTION) / (em * LINE_HEIGHT_RATIOS.fr),
   );

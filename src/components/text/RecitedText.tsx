@@ -3,9 +3,9 @@ import { Text } from "react-native";
 
 import { ArabicText } from "@/src/components/ui/ArabicText";
 import { ScrollTarget } from "@/src/components/ui/AutoScrollView";
-import { getPunctuatedText, getWords } from "@/src/domain/words";
+import { getPunctuatedText, getWords, MAX_SHORT_TEXT_WORDS } from "@/src/domain/words";
 import { useSpokenText } from "@/src/hooks/usePlayback";
-import { useDeferredFontSize } from "@/src/hooks/useSetting";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 import type { Tint } from "@/src/theme/colors";
 import type { Phrase, Supplication } from "@/src/types/catalog";
 
@@ -16,8 +16,6 @@ type Props = {
   onPressWord?: (phraseIndex: number, wordIndex: number) => void;
 };
 
-/** A nested Text cannot be measured, so a longer entry needs one block per phrase to scroll to. */
-const MAX_RUNNING_TEXT_WORDS = 20;
 /** Above this size, fewer words fit on the screen. */
 const RUNNING_TEXT_FONT_PT = 28;
 
@@ -29,7 +27,7 @@ export function RecitedParagraph({
   color,
   onPressWord,
 }: Props & { phrases: readonly Phrase[] }): ReactElement {
-  const fontSize = useDeferredFontSize("ar_font_pt");
+  const fontSize = useTextSizes().ar_font_pt;
   const spokenText = useSpokenText(supplication, phrases);
   // Only colors vary between spans: any other style would change line breaks on Android.
   const highlightStyle = { color: highlight.accent, backgroundColor: highlight.container };
@@ -71,11 +69,14 @@ export function RecitedPhrases(props: Props): ReactElement {
   );
 }
 
-/** A supplication's whole text: one paragraph if it is short, otherwise one per phrase. */
+/**
+ * A supplication's whole text: one paragraph if it is short. A nested Text cannot be measured, so a
+ * longer one needs a paragraph per phrase to scroll to.
+ */
 export function RecitedText(props: Props): ReactElement {
   const { phrases } = props.supplication;
-  const areaRatio = Math.max(1, useDeferredFontSize("ar_font_pt") / RUNNING_TEXT_FONT_PT) ** 2;
-  return getWords(phrases).length * areaRatio <= MAX_RUNNING_TEXT_WORDS ? (
+  const areaRatio = Math.max(1, useTextSizes().ar_font_pt / RUNNING_TEXT_FONT_PT) ** 2;
+  return getWords(phrases).length * areaRatio <= MAX_SHORT_TEXT_WORDS ? (
     <RecitedParagraph {...props} phrases={phrases} />
   ) : (
     <RecitedPhrases {...props} />

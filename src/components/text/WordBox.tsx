@@ -5,9 +5,9 @@ import { ArabicText } from "@/src/components/ui/ArabicText";
 import { Card } from "@/src/components/ui/Card";
 import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { getPunctuatedText } from "@/src/domain/words";
-import { useSetting } from "@/src/hooks/useSetting";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 import { useColors } from "@/src/hooks/useTheme";
-import type { Colors, Tint } from "@/src/theme/colors";
+import { type Colors, getMaskBorderColor, type Tint } from "@/src/theme/colors";
 import type { Word } from "@/src/types/catalog";
 
 type CardProps = PropsWithChildren<{
@@ -30,14 +30,11 @@ export function WordBoxCard({ label, hasControls, children }: CardProps): ReactE
   );
 }
 
-/** At 70% opacity the border has a contrast above 3:1 with the card in both themes. */
-const MASK_BORDER_ALPHA = "B3";
-
 /** Returns the fill and border of a box that stands for a word. */
 export function getMaskStyle(colors: Colors): ViewStyle {
   return {
     backgroundColor: colors.surfaceMuted,
-    borderColor: colors.textMuted + MASK_BORDER_ALPHA,
+    borderColor: getMaskBorderColor(colors),
     borderWidth: 1,
     borderRadius: 10,
   };
@@ -54,7 +51,7 @@ type Props = {
 /** A hidden word keeps its width, so revealing it moves no other word. */
 export function WordBox({ word, tint, icon, isHidden }: Props): ReactElement {
   const colors = useColors();
-  const fontSize = useSetting("ar_font_pt");
+  const fontSize = useTextSizes().ar_font_pt;
   return (
     <View style={icon && styles.withIcon}>
       {isHidden && <View style={[styles.mask, getMaskStyle(colors)]} />}

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { useDeferredFontSize } from "@/src/hooks/useSetting";
-
 import { AppText, type AppTextProps } from "./AppText";
+import { useTextSizes } from "@/src/hooks/useTextSizes";
 
 /** A translation, transcription or explanation, at the size chosen in Settings. */
 export function ContentText(props: AppTextProps): ReactElement {
-  return <AppText fontSize={useDeferredFontSize("content_font_pt")} {...props} />;
+  return <AppText fontSize={useTextSizes().content_font_pt} {...props} />;
 }

@@ -1,7 +1,6 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Pattern, Polygon, Rect } from "react-native-svg";
-import { useId } from "react";
 
 import { HEADER_COLORS } from "@/src/theme/colors";
 
@@ -27,9 +26,8 @@ export function FilledStar({ size, color, children }: StarProps & { color: strin
   const side = size * Math.SQRT1_2;
   const square = { width: side, height: side, backgroundColor: color };
   return (
-    <View style={[styles.star, { width: size, height: size }]}>
-      <View style={[styles.square, square]} />
-      <View style={[styles.square, styles.rotated, square]} />
+    <View style={[styles.star, square, { margin: (size - side) / 2 }]}>
+      <View style={[styles.rotatedSquare, square]} />
       {children}
     </View>
   );
@@ -79,7 +77,6 @@ export function StarPattern({ offsetY = 0 }: { offsetY?: number }): ReactElement
 
 const styles = StyleSheet.create({
   star: { alignItems: "center", justifyContent: "center" },
-  square: { position: "absolute" },
-  rotated: { transform: [{ rotate: "45deg" }] },
+  rotatedSquare: { position: "absolute", transform: [{ rotate: "45deg" }] },
   patternClip: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
 });

@@ -1,4 +1,4 @@
-import { COLORS, HEADER_COLORS, TOPIC_COLORS } from "@/src/theme/colors";
+import { COLORS, getMaskBorderColor, HEADER_COLORS, TOPIC_COLORS } from "@/src/theme/colors";
 
 /** WCAG 2 level AA for text of normal size. */
 const MIN_CONTRAST_RATIO = 4.5;
@@ -55,6 +55,10 @@ describe.each(["light", "dark"])("in the %s theme", (colorScheme) => {
     const pairs = backgroundNames.map((name) => [colors[textName], colors[name]]);
 
     expect(findLowContrastPairs(pairs)).toEqual([]);
+  });
+
+  test("the outline of a hidden word has the 3:1 contrast of a control", () => {
+    expect(calculateContrastRatio(getMaskBorderColor(colors), colors.surface)).toBeGreaterThan(3);
   });
 
   test.each(Object.keys(TOPIC_COLORS))("the accent of %s is readable", (topic) => {
