@@ -102,12 +102,12 @@ phrases:
       - عَنْهُ،: d’elle
     fr: alors détourne-la de moi et détourne-moi d’elle,
   - words:
-      - وَاقْدُرْ: et destine
-      - لِي: à moi
+      - وَاقْدُرْ: et décrète
+      - لِي: pour moi
       - الْخَيْرَ: le bien
       - حَيْثُ: où que
       - كَانَ،: il soit
-    fr: destine-moi le bien où qu’il soit,
+    fr: décrète pour moi le bien où qu’il soit,
   - words:
       - ثُمَّ: puis
       - أَرْضِنِي: rends-moi satisfait
