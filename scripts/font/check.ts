@@ -2,6 +2,7 @@
 import { readFile } from "node:fs/promises";
 
 import { catalog } from "@/src/data/catalog";
+import { getOpeningText } from "@/src/domain/openingText";
 import { AMIRI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
 
 import { findCollisions, listCatalogWords } from "./collisions";
@@ -10,6 +11,9 @@ import { createShaper, type Shaper } from "./shaper";
 const MISSING_GLYPH_ID = 0;
 /** Shown in Amiri outside the catalog's words: the honorific and a truncated line's ellipsis. */
 const SYMBOLS = ["ﷺ", "…"];
+
+/** From a list on a small phone to the Index on a tablet. */
+const ROW_WIDTHS_EM = [6, 8, 10, 12, 14, 16, 27];
 
 function findDefect(text: string, shaper: Shaper): string | undefined {
   const glyphs = shaper.shapeText(text);
@@ -31,6 +35,18 @@ function listWordPairs(): string[] {
   });
 }
 
+/** Returns the opening texts that are wider than their line although they could be shorter. */
+function listOverflowingOpenings(shaper: Shaper): string[] {
+  return catalog.flatMap(({ phrases }) =>
+    ROW_WIDTHS_EM.flatMap((widthEm) => {
+      const text = getOpeningText(phrases, widthEm);
+      const xValues = shaper.shapeText(text).flatMap(({ outline }) => outline.map(({ x }) => x));
+      const isOverflowing = Math.max(...xValues) > widthEm * shaper.unitsPerEm;
+      return isOverflowing && text !== getOpeningText(phrases, 0) ? [text] : [];
+    }),
+  );
+}
+
 async function checkFont(fontFile: string | undefined): Promise<void> {
   if (!fontFile) throw new Error("Missing argument: fontFile");
   const shaper = await createShaper(await readFile(fontFile));
@@ -38,6 +54,7 @@ async function checkFont(fontFile: string | undefined): Promise<void> {
     const defect = findDefect(text, shaper);
     if (defect) console.log(`${defect}: ${text}`);
   }
+  for (const text of listOverflowingOpenings(shaper)) console.log(`row overflow: ${text}`);
 }
 
 void checkFont(process.argv[2]);

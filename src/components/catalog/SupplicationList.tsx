@@ -36,8 +36,7 @@ export function SupplicationList({ supplications, renderRow, emptyState }: Props
   return (
     <FlatList
       data={supplications}
-      // Rows hold no state, so a new result reuses the views of the row at its index.
-      keyExtractor={(_supplication, index) => String(index)}
+      keyExtractor={(supplication) => String(supplication.id)}
       renderItem={({ item, index }) => (
         <CardCell isFirst={index === 0} isLast={index === supplications.length - 1}>
           {renderRow(item)}

@@ -24,7 +24,7 @@ import { COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
 import type { UserList } from "@/src/types/models";
 
 import { ListHeader } from "./ListHeader";
-import type { ReorderableCardContent } from "./ReorderableCard";
+import { CARD_CONTROLS_WIDTH, type ReorderableCardContent } from "./ReorderableCard";
 import { ReorderableList } from "./ReorderableList";
 
 function PlayingMark({ supplicationId }: { supplicationId: number }): ReactElement | null {
@@ -53,6 +53,7 @@ function ListItems({ list }: { list: UserList }): ReactElement {
       row: (
         <SupplicationRow
           supplication={supplication}
+          controlsWidth={CARD_CONTROLS_WIDTH}
           titleAccessory={<PlayingMark supplicationId={supplicationId} />}
         />
       ),

@@ -20,6 +20,10 @@ export type ReorderableCardContent = {
 
 type Props = ReorderableCardContent & { isDragging: boolean; onStartDrag: () => void };
 
+const OPTIONS_BUTTON_SIZE = 40;
+/** The options button and the drag handle. */
+export const CARD_CONTROLS_WIDTH = OPTIONS_BUTTON_SIZE + TOUCH_TARGET;
+
 export function ReorderableCard({
   label,
   row,
@@ -45,7 +49,7 @@ export function ReorderableCard({
           icon="more-vert"
           label={`${t("options")}, ${label}`}
           color={colors.textMuted}
-          size={40}
+          size={OPTIONS_BUTTON_SIZE}
           iconSize={24}
           hitSlop={4}
           onPress={onPressOptions}

@@ -20,6 +20,9 @@ import { formatNumberedTitle } from "@/src/i18n/format";
 import { PADDED_COLUMN } from "@/src/theme/layout";
 import type { Supplication } from "@/src/types/catalog";
 
+/** The icon and the gap before it. */
+const CHECKBOX_WIDTH = 36;
+
 export function SupplicationPickerScreen({
   route,
   navigation,
@@ -42,7 +45,7 @@ export function SupplicationPickerScreen({
         onPress={() => toggleItem(list, supplication.id)}
         style={styles.row}
       >
-        <SupplicationRow supplication={supplication} />
+        <SupplicationRow supplication={supplication} controlsWidth={CHECKBOX_WIDTH} />
         <SelectionIcon kind="checkbox" isSelected={isInList} />
       </Touchable>
     );

@@ -12,20 +12,28 @@ import { COLUMN } from "@/src/theme/layout";
 import { AMIRI_MAX_SCALE } from "@/src/theme/typography";
 import type { Supplication } from "@/src/types/catalog";
 
-type Props = { supplication: Supplication; titleAccessory?: ReactNode };
+type Props = {
+  supplication: Supplication;
+  titleAccessory?: ReactNode;
+  /** The width of the controls that share the row. */
+  controlsWidth?: number;
+};
 
 const ARABIC_FONT_SIZE = 19;
-/** A little above Amiri's mean advance, so that the estimated line seldom overflows. */
-const CHARACTER_WIDTH_EM = 0.38;
-/** The margins, the padding and the badge of a row in the Index. */
+/** The screen's margins, the card's padding and the badge. */
 const ROW_INSET = 122;
 
 /** A supplication's number, title and first line of Arabic. */
-export function SupplicationRow({ supplication, titleAccessory }: Props): ReactElement {
+export function SupplicationRow({
+  supplication,
+  titleAccessory,
+  controlsWidth = 0,
+}: Props): ReactElement {
   const { language } = useTranslation();
   const isTextLarge = useIsTextLarge();
-  const lineWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - ROW_INSET;
-  const characterWidth = ARABIC_FONT_SIZE * useFontScale(AMIRI_MAX_SCALE) * CHARACTER_WIDTH_EM;
+  const lineWidth =
+    Math.min(useWindowDimensions().width, COLUMN.maxWidth) - ROW_INSET - controlsWidth;
+  const em = ARABIC_FONT_SIZE * useFontScale(AMIRI_MAX_SCALE);
   return (
     <View style={styles.row}>
       {!isTextLarge && <StarBadge supplication={supplication} />}
@@ -39,7 +47,7 @@ export function SupplicationRow({ supplication, titleAccessory }: Props): ReactE
           {titleAccessory}
         </View>
         <ArabicText fontSize={ARABIC_FONT_SIZE} numberOfLines={1} isStartAligned>
-          {getOpeningText(supplication.phrases, lineWidth / characterWidth)}
+          {getOpeningText(supplication.phrases, lineWidth / em)}
         </ArabicText>
       </View>
     </View>
