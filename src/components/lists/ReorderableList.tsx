@@ -29,6 +29,7 @@ export function ReorderableList<Item>({
   footer,
 }: Props<Item>): ReactElement {
   const [failedSaveCount, setFailedSaveCount] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
 
   return (
     <DraggableFlatList
@@ -41,15 +42,20 @@ export function ReorderableList<Item>({
         <ReorderableCard {...getContent(item)} isDragging={isActive} onStartDrag={drag} />
       )}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={playHaptic}
+      onDragBegin={() => {
+        setIsDragging(true);
+        playHaptic();
+      }}
       onDragEnd={({ data, from, to }) => {
+        setIsDragging(false);
         if (from !== to && !onReorder(data)) setFailedSaveCount(failedSaveCount + 1);
       }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
-      windowSize={2}
+      // The dragged row would unmount under the finger if its position left the window.
+      windowSize={isDragging ? 21 : 2}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={styles.content}
