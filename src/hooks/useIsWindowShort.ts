@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-/** Below this height, a badge or an optional control would push the text out of view. */
+/** Below this height, a badge or a large button would push the text out of view. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function useIsWindowShort(): boolean {

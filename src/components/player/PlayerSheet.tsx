@@ -5,12 +5,10 @@ import { RecitedPhrases } from "@/src/components/text/RecitedText";
 import { AutoScrollView } from "@/src/components/ui/AutoScrollView";
 import { Deferred } from "@/src/components/ui/Deferred";
 import { Sheet } from "@/src/components/ui/Sheet";
-import { useIsWindowShort } from "@/src/hooks/useIsWindowShort";
-import { usePlayback, usePlayerSupplication } from "@/src/hooks/usePlayback";
+import { usePlayerSupplication } from "@/src/hooks/usePlayback";
 import { useTranslation } from "@/src/hooks/useTranslation";
 import { HEADER_COLORS, TOPIC_COLORS } from "@/src/theme/colors";
 import { SCREEN_MARGIN } from "@/src/theme/layout";
-import type { Supplication } from "@/src/types/catalog";
 
 import { ExplanationNotice } from "./ExplanationNotice";
 import { PlaybackOptions } from "./PlaybackOptions";
@@ -19,26 +17,6 @@ import { SeekBar } from "./SeekBar";
 import { TransportControls } from "./TransportControls";
 
 const HIGHLIGHT = { container: HEADER_COLORS.recessed, accent: HEADER_COLORS.gold };
-
-type ControlsProps = { supplication: Supplication; backgroundColor: string };
-
-function PlayerControls({ supplication, backgroundColor }: ControlsProps): ReactElement {
-  const isWindowShort = useIsWindowShort();
-  const hasFailed = usePlayback(({ explanationStatus }) =>
-    ["offline", "error"].includes(explanationStatus),
-  );
-  return (
-    <>
-      <ExplanationNotice supplicationId={supplication.id} />
-      <View style={{ direction: "ltr" }}>
-        <SeekBar key={supplication.id} supplication={supplication} />
-        <TransportControls backgroundColor={backgroundColor} />
-      </View>
-      {/* A short window has room for the text and only one of the notice and the options. */}
-      {!(isWindowShort && hasFailed) && <PlaybackOptions backgroundColor={backgroundColor} />}
-    </>
-  );
-}
 
 export function PlayerSheet(): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +31,12 @@ export function PlayerSheet(): ReactElement {
       backgroundColor={backgroundColor}
       footer={
         <Deferred>
-          <PlayerControls supplication={supplication} backgroundColor={backgroundColor} />
+          <ExplanationNotice supplicationId={supplication.id} />
+          <View style={{ direction: "ltr" }}>
+            <SeekBar key={supplication.id} supplication={supplication} />
+            <TransportControls backgroundColor={backgroundColor} />
+          </View>
+          <PlaybackOptions backgroundColor={backgroundColor} />
         </Deferred>
       }
     >
