@@ -7,7 +7,7 @@ for (const locale of ["fr", "ar"]) {
   test.describe(`${locale} at a width of 320`, () => {
     test.use({ locale, viewport: { width: 320, height: 844 } });
 
-    test("the actions stay in place when Listen becomes Pause", async ({ app }) => {
+    test("the actions keep their position when Listen becomes Pause", async ({ app }) => {
       await app.open();
       const learnBox = await getBox(app.getButton("learn"));
 
