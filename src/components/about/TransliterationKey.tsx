@@ -11,6 +11,7 @@ import { useTranslation } from "@/src/hooks/useTranslation";
 const SOUNDS = [
   { name: "longA", latin: "ā", arabic: "ا" },
   { name: "longI", latin: "ī", arabic: "ي" },
+  { name: "u", latin: "u", arabic: "أُ" },
   { name: "longU", latin: "ū", arabic: "و" },
   { name: "hamza", latin: "ʾ", arabic: "ء" },
   { name: "ayn", latin: "ʿ", arabic: "ع" },

@@ -77,7 +77,7 @@ export function LessonStepView({
           {...reciteProps}
           phrases={phrases}
           instruction={t("reciteWholeText")}
-          redoLabel={t("redo")}
+          redoLabel={t("redoWholeText")}
         />
       );
   }

@@ -43,7 +43,7 @@ function EmptyScopeActions(): ReactElement {
         <Button
           variant="secondary"
           icon="menu-book"
-          label={t("read")}
+          label={t("openReader")}
           onPress={() => navigation.navigate("Reader")}
         />
         <Button label={t("start")} disabled />
