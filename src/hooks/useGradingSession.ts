@@ -52,7 +52,10 @@ export function useGradingSession(
     const isLastItem = nextResults.length === supplicationIds.length;
     const finishedQuiz = isLastItem ? createQuizSession?.(nextResults) : undefined;
     const progress = gradeProgress(previousProgress, grade, services.getNow());
-    const queries = isLastItem ? [PROGRESS_QUERY, QUIZ_SESSIONS_QUERY] : [];
+    const queries = [
+      ...(isLastItem ? [PROGRESS_QUERY] : []),
+      ...(finishedQuiz ? [QUIZ_SESSIONS_QUERY] : []),
+    ];
     const isSaved = writeAndRefresh(services, queries, (database) =>
       saveGradedItem(database, progress, finishedQuiz),
     );

@@ -69,6 +69,15 @@ describe("when the migration fails at its last table", () => {
   });
 });
 
+test("offers no retry for a database of a newer schema version", async () => {
+  const device = await createDevice();
+  device.database.execSync("PRAGMA user_version = 99");
+
+  await launchApp(device);
+
+  expect(queryButton("Réessayer")).toBeNull();
+});
+
 test("refuses a database of a newer schema version and leaves it untouched", async () => {
   const device = await createDevice({ lists: [buildList()] });
   device.database.execSync("PRAGMA user_version = 99");
@@ -76,7 +85,6 @@ test("refuses a database of a newer schema version and leaves it untouched", asy
   await launchApp(device);
 
   expect(getHeading(t("newerDatabaseTitle"))).toBeOnTheScreen();
-  expect(queryButton("Réessayer")).toBeNull();
   expect(device.database.getFirstSync("PRAGMA user_version")).toEqual({ user_version: 99 });
   expect(readLists(device.database)).toEqual([buildList()]);
 });

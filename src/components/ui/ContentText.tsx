@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
-import { AppText, type AppTextProps } from "./AppText";
 import { useTextSizes } from "@/src/hooks/useTextSizes";
+
+import { AppText, type AppTextProps } from "./AppText";
 
 /** A translation, transcription or explanation, at the size chosen in Settings. */
 export function ContentText(props: AppTextProps): ReactElement {
