@@ -103,7 +103,7 @@ export const fr = {
     other: "%{count} mémorisées sur %{total}",
   },
   search: "Rechercher",
-  searchPlaceholder: "Un mot, en arabe ou en français",
+  searchPlaceholder: "Un mot arabe ou français",
   clearSearch: "Effacer la recherche",
   filters: "Filtre",
   filter_all: "Toutes",

@@ -11,6 +11,8 @@ import { formatNumberedTitle } from "@/src/i18n/format";
 import type { Supplication } from "@/src/types/catalog";
 import type { ProgressStatus } from "@/src/types/models";
 
+import { LIST_ROW_INSET } from "./SupplicationList";
+
 type Props = { supplication: Supplication; status: ProgressStatus };
 
 const STATUS_APPEARANCE = {
@@ -39,6 +41,7 @@ export function CatalogRow({ supplication, status }: Props): ReactElement {
     >
       <SupplicationRow
         supplication={supplication}
+        inset={LIST_ROW_INSET}
         titleAccessory={<ChipLabel isCompact label={statusLabel} icon={icon} tint={tint} />}
       />
     </Touchable>

@@ -3,8 +3,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { Divider } from "@/src/components/ui/Divider";
 import { useColors } from "@/src/hooks/useTheme";
-import { CARD_RADIUS, PADDED_COLUMN } from "@/src/theme/layout";
+import { CARD_RADIUS, PADDED_COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
 import type { Catalog, Supplication } from "@/src/types/catalog";
+
+const CELL_PADDING = 16;
+/** The margin, border and padding on both sides of a row. */
+export const LIST_ROW_INSET = 2 * (SCREEN_MARGIN + 1 + CELL_PADDING);
 
 type CellProps = { isFirst: boolean; isLast: boolean; children: ReactElement };
 
@@ -55,7 +59,7 @@ export function SupplicationList({ supplications, renderRow, emptyState }: Props
 
 const styles = StyleSheet.create({
   content: { ...PADDED_COLUMN, flexGrow: 1, paddingBottom: 12 },
-  cell: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
+  cell: { paddingHorizontal: CELL_PADDING, borderLeftWidth: 1, borderRightWidth: 1 },
   firstCell: {
     borderTopWidth: 1,
     borderTopLeftRadius: CARD_RADIUS,

@@ -24,7 +24,7 @@ import { COLUMN, SCREEN_MARGIN } from "@/src/theme/layout";
 import type { UserList } from "@/src/types/models";
 
 import { ListHeader } from "./ListHeader";
-import { CARD_CONTROLS_WIDTH, type ReorderableCardContent } from "./ReorderableCard";
+import { CARD_ROW_INSET, type ReorderableCardContent } from "./ReorderableCard";
 import { ReorderableList } from "./ReorderableList";
 
 function PlayingMark({ supplicationId }: { supplicationId: number }): ReactElement | null {
@@ -53,7 +53,7 @@ function ListItems({ list }: { list: UserList }): ReactElement {
       row: (
         <SupplicationRow
           supplication={supplication}
-          controlsWidth={CARD_CONTROLS_WIDTH}
+          inset={CARD_ROW_INSET}
           titleAccessory={<PlayingMark supplicationId={supplicationId} />}
         />
       ),

@@ -21,8 +21,10 @@ export type ReorderableCardContent = {
 type Props = ReorderableCardContent & { isDragging: boolean; onStartDrag: () => void };
 
 const OPTIONS_BUTTON_SIZE = 40;
-/** The options button and the drag handle. */
-export const CARD_CONTROLS_WIDTH = OPTIONS_BUTTON_SIZE + TOUCH_TARGET;
+const ROW_PADDING = 12;
+/** The margins, borders, padding, options button and drag handle around a row. */
+export const CARD_ROW_INSET =
+  2 * (SCREEN_MARGIN + 1) + ROW_PADDING + OPTIONS_BUTTON_SIZE + TOUCH_TARGET;
 
 export function ReorderableCard({
   label,
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
   card: { paddingHorizontal: 0, flexDirection: "row", alignItems: "center" },
   dragging: { transform: [{ scale: 1.03 }], boxShadow: `0 8px 16px ${SHADOW_COLOR}` },
-  row: { flex: 1, paddingStart: 12, borderRadius: CARD_RADIUS },
+  row: { flex: 1, paddingStart: ROW_PADDING, borderRadius: CARD_RADIUS },
   handle: {
     width: TOUCH_TARGET,
     alignSelf: "stretch",

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 
 import { NoSearchResults } from "@/src/components/catalog/CatalogEmptyState";
 import { SearchField } from "@/src/components/catalog/SearchField";
-import { SupplicationList } from "@/src/components/catalog/SupplicationList";
+import { LIST_ROW_INSET, SupplicationList } from "@/src/components/catalog/SupplicationList";
 import { SupplicationRow } from "@/src/components/text/SupplicationRow";
 import { Button } from "@/src/components/ui/Button";
 import { MessageBar } from "@/src/components/ui/MessageBar";
@@ -45,7 +45,7 @@ export function SupplicationPickerScreen({
         onPress={() => toggleItem(list, supplication.id)}
         style={styles.row}
       >
-        <SupplicationRow supplication={supplication} controlsWidth={CHECKBOX_WIDTH} />
+        <SupplicationRow supplication={supplication} inset={LIST_ROW_INSET + CHECKBOX_WIDTH} />
         <SelectionIcon kind="checkbox" isSelected={isInList} />
       </Touchable>
     );

@@ -15,24 +15,19 @@ import type { Supplication } from "@/src/types/catalog";
 type Props = {
   supplication: Supplication;
   titleAccessory?: ReactNode;
-  /** The width of the controls that share the row. */
-  controlsWidth?: number;
+  /** The part of the column's width that margins, padding and controls take from the row. */
+  inset: number;
 };
 
 const ARABIC_FONT_SIZE = 19;
-/** The screen's margins, the card's padding and the badge. */
-const ROW_INSET = 122;
+/** The badge and the gap after it. */
+const BADGE_WIDTH = 56;
 
 /** A supplication's number, title and first line of Arabic. */
-export function SupplicationRow({
-  supplication,
-  titleAccessory,
-  controlsWidth = 0,
-}: Props): ReactElement {
+export function SupplicationRow({ supplication, titleAccessory, inset }: Props): ReactElement {
   const { language } = useTranslation();
   const isTextLarge = useIsTextLarge();
-  const lineWidth =
-    Math.min(useWindowDimensions().width, COLUMN.maxWidth) - ROW_INSET - controlsWidth;
+  const lineWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - inset - BADGE_WIDTH;
   const em = ARABIC_FONT_SIZE * useFontScale(AMIRI_MAX_SCALE);
   return (
     <View style={styles.row}>
