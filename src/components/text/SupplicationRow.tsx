@@ -27,7 +27,8 @@ const BADGE_WIDTH = 56;
 export function SupplicationRow({ supplication, titleAccessory, inset }: Props): ReactElement {
   const { language } = useTranslation();
   const isTextLarge = useIsTextLarge();
-  const lineWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - inset - BADGE_WIDTH;
+  const rowWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - inset;
+  const lineWidth = isTextLarge ? rowWidth : rowWidth - BADGE_WIDTH;
   const em = ARABIC_FONT_SIZE * useFontScale(AMIRI_MAX_SCALE);
   return (
     <View style={styles.row}>
