@@ -160,13 +160,21 @@ describe("About", () => {
   });
 });
 
-test("the content size has an Arabic sample in the Arabic interface", async () => {
+describe("the content size sample in the Arabic interface", () => {
   const { explanation_ar, translation_fr } = getSupplication(SHORTEST_ID);
-  const [firstClause] = explanation_ar.split("،");
-  await renderApp({ deviceLanguageCode: "ar", settings: { content_font_pt: 20 } });
+  const sample = new RegExp(`^${explanation_ar.split("،")[0]}`);
 
-  await openTab("الإعدادات");
+  beforeEach(async () => {
+    await renderApp({ deviceLanguageCode: "ar", settings: { content_font_pt: 20 } });
+    await openTab("الإعدادات");
+  });
 
-  expect(getText(new RegExp(`^${firstClause}`))).toHaveStyle({ fontSize: 20 });
-  expect(screen.queryByText(translation_fr)).toBeNull();
+  test("is Arabic instead of French", () => {
+    expect(getText(sample)).toBeOnTheScreen();
+    expect(screen.queryByText(translation_fr)).toBeNull();
+  });
+
+  test("has the chosen size", () => {
+    expect(getText(sample)).toHaveStyle({ fontSize: 20 });
+  });
 });
