@@ -118,7 +118,7 @@ const packages = [
 ].map(readPackage);
 const packagesByName = new Map(packages.map((component) => [component.name, component]));
 const components = [
-  readFont("Amiri (modified for Jawami)", "@expo-google-fonts/amiri"),
+  readFont("Amiri (Jawami)", "@expo-google-fonts/amiri"),
   readFont("Readex Pro", "@expo-google-fonts/readex-pro"),
   ...COMPONENTS_OUTSIDE_NPM,
   ...[...packagesByName.values()].sort((first, second) =>
